@@ -1,0 +1,91 @@
+import { createContext } from '../server/src/context.js';
+import { migrate } from '../server/src/database/migrate.js';
+import { applyEntries } from '../server/src/directory/apply-entries.js';
+import { createLog } from '../server/src/log.js';
+import { startServer } from '../server/src/server.js';
+import { readSettings } from '../server/src/settings.js';
+import { syncSubscribers } from '../server/src/subscribers/sync.js';
+import { provideDatabase } from './database.js';
+import { startStandIn } from './provider/stand-in.js';
+
+const DEV_SECRETS = {
+  DOCUMENT_SALT: 'development-only-document-salt-0001',
+  SECRET_KEY: 'development-only-secret-key-000001',
+};
+
+/** The real server on a migrated database, with the stand-in as its providers. */
+export async function startStack({
+  databaseUrl,
+  settings,
+  providerPort,
+  clock,
+  log,
+}) {
+  const environment = {
+    ...DEV_SECRETS,
+    DATABASE_URL: databaseUrl,
+    PORT: 0,
+    ...settings,
+  };
+  await migrate(databaseUrl);
+  const context = createContext({
+    settings: readSettings(environment),
+    clock,
+    log,
+  });
+  const provider = await startStandIn({
+    clock: context.clock,
+    port: providerPort,
+  });
+
+  await applyEntries(context, provider.directory);
+  const { app, url } = await startServer(context);
+  for (const { providerId } of provider.directory) {
+    await syncSubscribers(context, providerId);
+  }
+  provider.sendEventsTo(url);
+
+  return {
+    url,
+    app,
+    context,
+    provider,
+    environment,
+    async stop() {
+      await provider.stop();
+      await app.close();
+      await context.close();
+    },
+  };
+}
+
+/** Runs with real time, from wherever a test moves it to. */
+function createMovableClock() {
+  let offsetMs = 0;
+  return {
+    now: () => new Date(Date.now() + offsetMs),
+    advance: ms => (offsetMs += ms),
+  };
+}
+
+/** A stack of its own for one test: a throwaway database, a movable `clock`, and the `logs`. */
+export async function startThrowawayStack(settings) {
+  const database = await provideDatabase();
+  const clock = createMovableClock();
+  const logs = [];
+  const log = createLog('debug', {
+    write: line => logs.push(JSON.parse(line)),
+  });
+  const stack = await startStack({
+    databaseUrl: database.url,
+    settings,
+    clock,
+    log,
+  });
+  return {
+    ...stack,
+    clock,
+    logs,
+    stop: () => stack.stop().finally(database.drop),
+  };
+}

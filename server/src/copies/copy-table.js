@@ -1,0 +1,52 @@
+import { Refusal } from '../refusal.js';
+
+const THIS_COPY = 'link_id = $1 AND resource = $2';
+
+export const readCopy = (db, { name }, { linkId }) =>
+  db.row(
+    `SELECT body AS value, fetched_at AS "fetchedAt" FROM stored_copies WHERE ${THIS_COPY}`,
+    [linkId, name],
+  );
+
+export const readVersion = (db, { name }, { linkId }) =>
+  db.row(
+    `SELECT digest, fetched_at AS "fetchedAt" FROM stored_copies WHERE ${THIS_COPY}`,
+    [linkId, name],
+  );
+
+export const touchCopy = (db, { name }, { linkId }, { digest, fetchedAt }) =>
+  db.query(
+    `UPDATE stored_copies SET fetched_at = $4
+     WHERE ${THIS_COPY} AND digest = $3 AND fetched_at < $4`,
+    [linkId, name, digest, fetchedAt],
+  );
+
+/** Stores an answer unless a newer one is there already, and returns the newer of the two. */
+export const saveCopy = (
+  context,
+  resource,
+  link,
+  { value, body, digest, fetchedAt },
+) =>
+  context.db.transaction(async tx => {
+    // Writers take turns on the link, so that each change is noticed exactly once.
+    const held = await tx.row(
+      'SELECT 1 FROM contract_links WHERE link_id = $1 FOR NO KEY UPDATE',
+      [link.linkId],
+    );
+    if (!held) {
+      throw new Refusal('session_revoked');
+    }
+    const before = await readCopy(tx, resource, link);
+    if (before?.fetchedAt > fetchedAt) {
+      return before;
+    }
+    await tx.query(
+      `INSERT INTO stored_copies (link_id, resource, body, digest, fetched_at)
+       VALUES ($1, $2, $3, $4, $5)
+       ON CONFLICT (link_id, resource) DO UPDATE SET body = $3, digest = $4, fetched_at = $5`,
+      [link.linkId, resource.name, body, digest, fetchedAt],
+    );
+    await resource.onChange?.(context, tx, link, before?.value, value);
+    return { value, fetchedAt };
+  });

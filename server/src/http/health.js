@@ -1,0 +1,17 @@
+import { oneOf, record } from '../schema.js';
+
+export async function healthRoutes(app, { context }) {
+  app.get(
+    '/health',
+    {
+      schema: {
+        summary: 'Whether this process can serve',
+        response: { 200: record({ status: oneOf(['ok']) }) },
+      },
+    },
+    async () => {
+      await context.db.query('SELECT 1');
+      return { status: 'ok' };
+    },
+  );
+}

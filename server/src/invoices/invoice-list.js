@@ -1,0 +1,58 @@
+import { isUnpaid } from '@lampejo/domain/invoices';
+import { invoiceExtras, listInvoices } from '../provider/calls/invoices.js';
+import { readList } from '../provider/pages.js';
+import { ajv } from '../validation.js';
+import { checkedBoleto, checkedPix } from './checked-codes.js';
+
+const isReadable = (row, name) =>
+  ajv.validate(invoiceExtras[name], row[name] ?? null);
+
+function toInvoice(context, link, row) {
+  const extra = name => (isReadable(row, name) ? (row[name] ?? null) : null);
+  const payable = isUnpaid(row);
+  // A code whose expiry cannot be read may have expired.
+  const pixCode =
+    payable && isReadable(row, 'pixExpiresAt')
+      ? checkedPix(context, link, row, extra('pixCode'))
+      : null;
+
+  return {
+    invoiceId: row.invoiceId,
+    contractId: link.contractId,
+    referenceMonth: row.referenceMonth,
+    amountCents: row.amountCents,
+    amountDueCents: row.amountDueCents ?? null,
+    dueDate: row.dueDate,
+    status: row.status,
+    paidAt: extra('paidAt'),
+    paidCents: row.paidCents ?? null,
+    items:
+      extra('items')?.map(({ description, amountCents }) => ({
+        description,
+        amountCents,
+      })) ?? null,
+    pixCode,
+    pixExpiresAt: pixCode && extra('pixExpiresAt'),
+    boletoLine: payable
+      ? checkedBoleto(context, link, row, extra('boletoLine'))
+      : null,
+    pdfUrl: `/invoices/${encodeURIComponent(row.invoiceId)}/slip`,
+  };
+}
+
+export const invoicesCopy = {
+  name: 'invoices',
+
+  async fetch(context, link) {
+    const { platform } = context.directory.get(link.providerId);
+    const { rows, incomplete } = await readList(platform, listInvoices, link);
+    // A list that shifts between two pages repeats a row.
+    const distinct = new Map(rows.map(row => [row.invoiceId, row]));
+    return {
+      invoices: [...distinct.values()].map(row =>
+        toInvoice(context, link, row),
+      ),
+      incomplete,
+    };
+  },
+};

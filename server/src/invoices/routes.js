@@ -1,0 +1,86 @@
+import { billingDay } from '@lampejo/domain/dates';
+import { statusOn } from '@lampejo/domain/invoices';
+import { sendFile } from '../http/send-file.js';
+import {
+  getSlip,
+  invoiceEssentials,
+  invoiceExtras,
+  pixCharge,
+} from '../provider/calls/invoices.js';
+import { flag, id, instant, listOf, pdfFile, record, text } from '../schema.js';
+import { invoicesCopy } from './invoice-list.js';
+import { issuePix } from './issue-pix.js';
+import { ownInvoice } from './own-invoice.js';
+
+const invoiceList = record({
+  invoices: listOf(
+    record({
+      ...invoiceEssentials,
+      ...invoiceExtras,
+      contractId: id,
+      pdfUrl: text,
+    }),
+  ),
+  fetchedAt: instant,
+  stale: flag,
+  incomplete: flag,
+});
+const params = record({ invoiceId: id });
+
+export async function routes(app, { context }) {
+  app.get(
+    '/invoices',
+    {
+      schema: {
+        summary: "The contract's invoices",
+        response: { 200: invoiceList },
+      },
+    },
+    async ({ session }) => {
+      const { value, fetchedAt, stale } = await context.copies.read(
+        invoicesCopy,
+        session,
+      );
+      const today = billingDay(context.clock.now());
+      const invoices = value.invoices.map(invoice => ({
+        ...invoice,
+        status: statusOn(today, invoice),
+      }));
+      return { invoices, fetchedAt, stale, incomplete: value.incomplete };
+    },
+  );
+
+  app.post(
+    '/invoices/:invoiceId/pix',
+    {
+      schema: {
+        summary: 'A PIX code that pays the invoice now',
+        params,
+        response: { 200: record({ ...pixCharge, pixCode: text }) },
+      },
+    },
+    request => issuePix(context, request.session, request.params.invoiceId),
+  );
+
+  app.get(
+    '/invoices/:invoiceId/slip',
+    {
+      schema: {
+        summary: "The invoice's payment slip",
+        params,
+        response: { 200: pdfFile },
+      },
+    },
+    async ({ session, params: { invoiceId } }, reply) => {
+      const { referenceMonth } = await ownInvoice(context, session, invoiceId);
+      const bytes = await context.directory
+        .get(session.providerId)
+        .platform.call(getSlip, { params: { ...session, invoiceId } });
+      return sendFile(reply, {
+        fileName: `boleto-${referenceMonth}.pdf`,
+        mimeType: 'application/pdf',
+        bytes,
+      });
+    },
+  );
+}

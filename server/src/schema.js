@@ -1,0 +1,42 @@
+// Shorthands for the JSON Schemas that routes, events and provider calls carry.
+
+export const text = { type: 'string' };
+export const flag = { type: 'boolean' };
+export const integer = { type: 'integer' };
+export const count = {
+  type: 'integer',
+  minimum: 0,
+  maximum: Number.MAX_SAFE_INTEGER,
+};
+export const day = { type: 'string', format: 'date' };
+export const instant = { type: 'string', format: 'date-time' };
+
+// Ids travel in paths and into PostgreSQL: no control characters, and not "." or "..".
+export const id = {
+  type: 'string',
+  minLength: 1,
+  maxLength: 200,
+  pattern: '^(?!\\.\\.?$)[^\\u0000-\\u001f]*$',
+};
+
+export const oneOf = values => ({ type: 'string', enum: values });
+export const listOf = items => ({ type: 'array', items });
+
+/** May be null or absent. */
+export const optional = schema => ({ ...schema, nullable: true });
+
+/** An object that requires every property not marked `optional`. */
+export const record = properties => ({
+  type: 'object',
+  required: Object.keys(properties).filter(name => !properties[name].nullable),
+  properties,
+});
+
+export const noContent = { type: 'null', description: 'Done' };
+
+export const pdfFile = {
+  description: 'The PDF',
+  content: {
+    'application/pdf': { schema: { type: 'string', format: 'binary' } },
+  },
+};

@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { linksOfContract } from '../../src/contracts/links.js';
+import { invoicesCopy } from '../../src/invoices/invoice-list.js';
+import {
+  assertRefused,
+  DAY,
+  HOUR,
+  LOGINS,
+  MINUTE,
+  startFor,
+} from '../harness.js';
+
+async function signedIn(t) {
+  const stack = await startFor(t);
+  const marina = await stack.signIn(LOGINS.upToDate);
+  const next = stack.provider.readInvoice(marina.ids);
+  const list = async () => (await marina.get('/invoices')).json();
+  const isNext = invoice => invoice.invoiceId === next.invoiceId;
+  const rows = stack.provider.world.contract(marina.ids).invoices;
+  return {
+    ...stack,
+    marina,
+    next,
+    list,
+    rows,
+    listedNext: async () => (await list()).invoices.find(isNext),
+    alterNext: changes => Object.assign(rows.find(isNext), changes),
+  };
+}
+
+test("the list carries the provider's codes, and works out overdue from the date", async t => {
+  const { clock, next, listedNext } = await signedIn(t);
+  const invoice = await listedNext();
+  assert.equal(invoice.pixCode, next.pixCode);
+  assert.equal(invoice.boletoLine, next.boletoLine.replace(/\D/g, ''));
+  assert.equal(invoice.status, 'open');
+  clock.advance(4 * DAY);
+  assert.equal((await listedNext()).status, 'overdue');
+});
+
+test('every page is followed', async t => {
+  const { provider, marina, list } = await signedIn(t);
+  await provider.issueInvoices({ ...marina.ids, count: 130, quietly: true });
+  assert.equal((await list()).invoices.length, 151);
+});
+
+test('concurrent asks for one contract share one call', async t => {
+  const { provider, marina, list } = await signedIn(t);
+  provider.setFailure({ ...marina.ids, mode: 'slow', delayMs: 300 });
+  await Promise.all([list(), list(), list()]);
+  assert.equal(provider.countCalls('/invoices'), 1);
+});
+
+for (const mode of ['down', 'garbage', 'rejectingToken']) {
+  test(`provider ${mode}: an error with nothing stored, else the copy with its true age`, async t => {
+    const { provider, clock, marina, list, listedNext } = await signedIn(t);
+    provider.setFailure({ ...marina.ids, mode });
+    assertRefused(await marina.get('/invoices'), 502, 'provider_unavailable');
+
+    provider.setFailure({ ...marina.ids, mode: 'healthy' });
+    await list();
+    clock.advance(HOUR);
+    const live = await list();
+    provider.setFailure({ ...marina.ids, mode });
+    assert.deepEqual(await list(), { ...live, stale: true });
+    clock.advance(4 * DAY);
+    assert.equal((await listedNext()).status, 'overdue');
+  });
+}
+
+test('a slow old answer never turns a paid bill back into an open one', async t => {
+  const { provider, clock, context, db, marina, listedNext, alterNext } =
+    await signedIn(t);
+  await provider.payInvoice({ ...marina.ids, quietly: true });
+  assert.equal((await listedNext()).status, 'paid');
+
+  const [link] = await linksOfContract(
+    db,
+    marina.ids.providerId,
+    marina.ids.contractId,
+  );
+  alterNext({ status: 'open' });
+  clock.advance(-MINUTE);
+  await context.copies.refresh(invoicesCopy, link);
+  clock.advance(MINUTE);
+
+  provider.setFailure({ ...marina.ids, mode: 'down' });
+  assert.equal((await listedNext()).status, 'paid');
+});
+
+test('an unreadable row hides no other, and the answer says incomplete', async t => {
+  const { rows, list } = await signedIn(t);
+  assert.equal((await list()).incomplete, false);
+  rows[3].amountCents = '119,90';
+  const { invoices, incomplete } = await list();
+  assert.deepEqual([invoices.length, incomplete], [20, true]);
+});
+
+test('a bad code or detail is withheld, and the other ways to pay remain', async t => {
+  const { next, listedNext, alterNext, logs } = await signedIn(t);
+  alterNext({ pixCode: next.pixCode.slice(0, -3), items: 'none' });
+  const corrupt = await listedNext();
+  assert.deepEqual(
+    [corrupt.pixCode, corrupt.items, corrupt.boletoLine.length],
+    [null, null, 47],
+  );
+  assert.ok(
+    logs.some(
+      line =>
+        line.msg === 'payment code withheld' && line.cause === 'malformed',
+    ),
+  );
+
+  alterNext({
+    pixCode: ` ${next.pixCode}\n`,
+    boletoLine: '10493066147808580698802314073152316870000007999',
+  });
+  const mispriced = await listedNext();
+  assert.deepEqual(
+    [mispriced.pixCode, mispriced.boletoLine],
+    [next.pixCode, null],
+  );
+});
