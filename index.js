@@ -1,0 +1,9 @@
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name } from './app.json';
+import { createRuntime } from './src/runtime';
+import { nativeServices } from './src/services/native';
+
+const runtime = createRuntime(nativeServices);
+
+AppRegistry.registerComponent(name, () => () => <App runtime={runtime} />);

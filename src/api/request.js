@@ -1,0 +1,45 @@
+import { offlineChanged } from '../store/device';
+import { expireLink, selectLink, unlinkContracts } from '../store/links';
+
+const call =
+  config =>
+  async (dispatch, getState, { send }) => {
+    const outcome = await send(config);
+    const code = outcome.error?.code;
+    if (code !== 'timeout' && code !== 'cancelled') {
+      dispatch(offlineChanged(code === 'offline'));
+    }
+    return outcome;
+  };
+
+/** The one 401 handler. */
+export const heedSessionEnd = (link, error) => async (dispatch, getState) => {
+  // A late refusal of a token that was since replaced says nothing about the new one.
+  if (selectLink(getState(), link)?.tokenId !== link.tokenId) {
+    return;
+  }
+  if (error?.code === 'session_expired') {
+    await dispatch(expireLink(link));
+  } else if (error?.code === 'session_revoked') {
+    await dispatch(unlinkContracts([link]));
+  }
+};
+
+/** Calls the server, with the token of `contract` if one is given. Resolves to `{data}` or `{error}`. */
+export const request =
+  ({ contract, ...config }) =>
+  async (dispatch, getState, { tokens }) => {
+    if (!contract) {
+      return dispatch(call(config));
+    }
+    const link = selectLink(getState(), contract);
+    if (!link) {
+      return { error: { code: 'session_revoked' } };
+    }
+    const outcome = await tokens.read(link.tokenId).then(
+      token => dispatch(call({ ...config, token })),
+      () => ({ error: { code: 'keychain' } }),
+    );
+    await dispatch(heedSessionEnd(link, outcome.error));
+    return outcome;
+  };

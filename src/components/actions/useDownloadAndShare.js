@@ -1,0 +1,24 @@
+import { useDispatch } from 'react-redux';
+import { download } from '../../api/download';
+import { useServices } from '../../services';
+import { useContract } from '../../store/ActiveContract';
+import { toastError } from '../overlays/toast';
+
+export const toastShareFailure = () => toastError({ code: 'share' });
+
+/** Returns a function that saves `{url, path, mimeType}` and hands it to the share sheet. */
+export function useDownloadAndShare() {
+  const dispatch = useDispatch();
+  const contract = useContract();
+  const { share } = useServices();
+
+  return async source => {
+    const { file, error } = await dispatch(download({ contract, ...source }));
+    if (error) {
+      toastError(error);
+    } else {
+      // Not awaited: the sheet stays up for as long as the subscriber likes.
+      share.file(file).catch(toastShareFailure);
+    }
+  };
+}

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { tones } from '../../constants';
+import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
+
+export function FieldError({ message }) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View role="alert" style={styles.error}>
+      <Icon name="alert-circle-outline" size={18} color={tones.bad.ink} />
+      <Text variant="note" color={tones.bad.ink} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: 'row', gap: 6 },
+  message: { flex: 1 },
+});

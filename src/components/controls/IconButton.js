@@ -1,0 +1,59 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { palette, radius, size } from '../../constants';
+import { Icon } from '../basics/Icon';
+import { Tappable } from './Tappable';
+import { useSingleRun } from './useSingleRun';
+
+const LOOKS = {
+  plain: { ink: palette.navy },
+  paper: { ink: palette.navy, ground: { backgroundColor: palette.paper } },
+  navy: { ink: palette.spark, ground: { backgroundColor: palette.navy } },
+  glass: {
+    ink: palette.spark,
+    ground: {
+      backgroundColor: palette.glass,
+      borderColor: palette.gilt,
+      borderWidth: 1,
+    },
+  },
+};
+
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  disabled,
+  onPress,
+  style,
+  children,
+}) {
+  const [press, running] = useSingleRun(onPress);
+  const { ink, ground } = LOOKS[variant];
+  return (
+    <Tappable
+      aria-label={label}
+      aria-busy={running}
+      disabled={disabled}
+      onPress={press}
+      style={[styles.button, ground, disabled && styles.disabled, style]}
+    >
+      {running ? (
+        <ActivityIndicator aria-hidden color={ink} />
+      ) : (
+        <Icon name={icon} color={ink} size={24} />
+      )}
+      {children}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: size.touch,
+    height: size.touch,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,23 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+/** The base of every control: a role, and a visible answer to the finger. */
+export function Tappable({ style, ...props }) {
+  const still = useReducedMotion();
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        style,
+        pressed && styles.dimmed,
+        pressed && !still && styles.shrunk,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.8 },
+  shrunk: { transform: [{ scale: 0.98 }] },
+});

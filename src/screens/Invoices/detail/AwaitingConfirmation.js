@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { RowCard, Button, ButtonRow } from '../../../components';
+import { momentText } from '../../../utils/dateText';
+
+export function AwaitingConfirmation({ invoice, paidMark }) {
+  const { t } = useTranslation();
+  return (
+    <RowCard
+      icon="timer-sand"
+      tone="news"
+      title={t('paying.mark.title')}
+      detail={[
+        t('paying.mark.since', { when: momentText(invoice.markedPaidAt) }),
+        t('paying.mark.howLong'),
+      ]}
+    >
+      <ButtonRow>
+        <Button
+          compact
+          variant="outline"
+          label={t('paying.mark.undo')}
+          onPress={paidMark.undo}
+        />
+        <Button
+          compact
+          label={t('paying.mark.check')}
+          busy={paidMark.checking}
+          onPress={paidMark.check}
+        />
+      </ButtonRow>
+    </RowCard>
+  );
+}

@@ -1,0 +1,67 @@
+import { judgeBoleto } from '@lampejo/domain/payment-codes';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { toastError, toastShareFailure, useCopy } from '../../../components';
+import { useServices } from '../../../services';
+import { useContract } from '../../../store/ActiveContract';
+import { lastCopyRecord, obtainPix } from '../../../store/bills';
+import { boletoCaveats, pixCaveats } from './billNotes';
+import { useSecondThought } from './useSecondThought';
+import { useSlip } from './useSlip';
+
+/** Everything that hands a bill's code over. `unguarded` is for a screen reached past the guard. */
+export function useWaysToPay(invoice, { unguarded } = {}) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const contract = useContract();
+  const { share } = useServices();
+  const copy = useCopy();
+  const downloadSlip = useSlip();
+  const isSure = useSecondThought(invoice);
+  const { invoiceId, boletoLine } = invoice;
+  const boleto = boletoLine
+    ? judgeBoleto(boletoLine, invoice).offer
+    : undefined;
+
+  const handingOver = deliver => async () => {
+    if ((unguarded || (await isSure())) && (await deliver())) {
+      dispatch(
+        lastCopyRecord.update(contract, () => ({ invoiceId, at: Date.now() })),
+      );
+    }
+  };
+
+  const withPix = deliver => async () => {
+    const { offer, error } = await dispatch(obtainPix(contract, invoice));
+    return offer ? deliver(offer) : toastError(error);
+  };
+
+  const copyCode = (kind, code, caveats) =>
+    copy(code, {
+      title: t(`paying.copied.${kind}`),
+      hint: `${t(`paying.copied.${kind}Hint`)} ${caveats}`.trim(),
+    });
+
+  // Alone in the message, so that whoever pays can paste it whole.
+  function send(code) {
+    share.text(code).catch(toastShareFailure);
+    return true;
+  }
+
+  return {
+    boleto,
+    copyPix: handingOver(
+      withPix(offer => copyCode('pix', offer.code, pixCaveats(offer, invoice))),
+    ),
+    sendPix: handingOver(withPix(offer => send(offer.code))),
+    copyBoleto: handingOver(() =>
+      copyCode('boleto', boleto.digits, boletoCaveats(boleto, invoice)),
+    ),
+    sendBoleto: handingOver(() => send(boleto.digits)),
+    showQr: async () =>
+      (await isSure()) && navigation.navigate('PixQr', { invoiceId }),
+    downloadSlip: () => downloadSlip(invoice),
+  };
+}

@@ -1,0 +1,15 @@
+import { AppState } from 'react-native';
+
+// iOS is 'inactive' under a system dialog or Control Centre, while still on screen.
+const isOnScreen = state => state !== 'background';
+
+export const lifecycle = {
+  isForeground: () => isOnScreen(AppState.currentState),
+
+  onChange(listener) {
+    const subscription = AppState.addEventListener('change', state =>
+      listener(isOnScreen(state)),
+    );
+    return () => subscription.remove();
+  },
+};

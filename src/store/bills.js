@@ -1,0 +1,140 @@
+import { isUnpaid, sortInvoices } from '@lampejo/domain/invoices';
+import { needsPix, usablePix } from '@lampejo/domain/payment-codes';
+import { createSelector } from '@reduxjs/toolkit';
+import { fetchNow, refresh } from '../api/api';
+import { invoicesApi, issuedPixRecord } from '../api/invoices';
+import { contractIds } from './contractKey';
+import { contractRecord } from './contractRecord';
+import { selectOffline, selectToday } from './device';
+import { selectLinks } from './links';
+
+/** When the subscriber said "Já paguei", by invoice id. Only the provider says paid. */
+export const paidMarksRecord = contractRecord('paidMarks', {});
+
+/**
+ * `{invoiceId, at}` for the bill whose code was last handed over, until it is
+ * settled. It gains `confirmedOpen` once the provider has called it unpaid since.
+ */
+export const lastCopyRecord = contractRecord('lastCopy', null);
+
+export const selectInvoiceAnswer = (state, contract) =>
+  invoicesApi.endpoints.getInvoices.select(contractIds(contract))(state).data;
+
+/**
+ * A contract's invoices grouped by today's status (see `sortInvoices`), or
+ * undefined before the first list. A bill marked as paid has `markedPaidAt`.
+ */
+export const selectBills = createSelector(
+  [
+    (state, contract) => selectInvoiceAnswer(state, contract)?.invoices,
+    paidMarksRecord.select,
+    selectToday,
+  ],
+  (invoices, marks, today) =>
+    invoices &&
+    sortInvoices(
+      today,
+      invoices.map(invoice =>
+        marks[invoice.invoiceId]
+          ? { ...invoice, markedPaidAt: marks[invoice.invoiceId] }
+          : invoice,
+      ),
+    ),
+);
+
+export const markAsPaid = (contract, { invoiceId }, marked) =>
+  paidMarksRecord.update(contract, marks => ({
+    ...marks,
+    [invoiceId]: marked ? new Date().toISOString() : undefined,
+  }));
+
+/** Tells a bill paid after the copy from one that was paid all along, where `paidAt` cannot. */
+export const confirmCopiedBill = (contract, { invoices, stale }) =>
+  lastCopyRecord.update(contract, copy => {
+    const isOpen = invoice =>
+      invoice.invoiceId === copy.invoiceId && isUnpaid(invoice);
+    return copy && !copy.confirmedOpen && !stale && invoices.some(isOpen)
+      ? { ...copy, confirmedOpen: true }
+      : copy;
+  });
+
+export const selectIssuedPix = (state, contract, { invoiceId }) =>
+  issuedPixRecord.select(state, contract)[invoiceId];
+
+export const pixRequestFor = (
+  contract,
+  { invoiceId, status, amountCents, amountDueCents },
+) => ({
+  ...contractIds(contract),
+  invoice: { invoiceId, status, amountCents, amountDueCents },
+});
+
+export const requestPix = (contract, invoice) =>
+  fetchNow('issuePix', pixRequestFor(contract, invoice));
+
+/** The saved code with no wait, else a new one. Resolves to `{offer}` or `{error}`. */
+export const obtainPix = (contract, invoice) => async (dispatch, getState) => {
+  const saved = () =>
+    usablePix(
+      invoice,
+      selectIssuedPix(getState(), contract, invoice),
+      Date.now(),
+    );
+  const { error = { code: 'pix_unavailable' } } = saved()
+    ? {}
+    : await dispatch(requestPix(contract, invoice));
+  if (error.code === 'not_payable') {
+    dispatch(refresh('getInvoices', contract));
+  }
+  const offer = saved();
+  return offer ? { offer } : { error };
+};
+
+/** Fetches the missing codes of the overdue bills and the next open one, and drops those of settled bills. */
+export const preparePixCodes = contract => async (dispatch, getState) => {
+  const bills = selectBills(getState(), contract);
+  if (!bills) {
+    return;
+  }
+  const wanting = [...bills.overdue, ...bills.open.slice(0, 1)].filter(
+    invoice =>
+      needsPix(
+        invoice,
+        selectIssuedPix(getState(), contract, invoice),
+        Date.now(),
+      ),
+  );
+  const withoutSettled = byInvoice => {
+    const settled = [...bills.paid, ...bills.cancelled].filter(
+      ({ invoiceId }) => byInvoice[invoiceId],
+    );
+    return settled.reduce(
+      (rest, { invoiceId }) => ({ ...rest, [invoiceId]: undefined }),
+      byInvoice,
+    );
+  };
+  await Promise.all([
+    ...wanting.map(invoice => dispatch(requestPix(contract, invoice))),
+    ...[issuedPixRecord, paidMarksRecord].map(record =>
+      dispatch(record.update(contract, withoutSettled)),
+    ),
+  ]);
+};
+
+/** Saves the bills and PIX codes of each contract whose list is older than `freshForSeconds`. */
+export const refreshAllBills =
+  (freshForSeconds = 0) =>
+  async (dispatch, getState) => {
+    for (const contract of selectLinks(getState()).map(contractIds)) {
+      const ageMs =
+        Date.now() -
+        Date.parse(selectInvoiceAnswer(getState(), contract)?.fetchedAt);
+      if (!(Math.abs(ageMs) < freshForSeconds * 1000)) {
+        await dispatch(fetchNow('getInvoices', contract));
+        if (selectOffline(getState())) {
+          return;
+        }
+        await dispatch(preparePixCodes(contract));
+      }
+    }
+  };

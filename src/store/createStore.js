@@ -1,0 +1,43 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { api, apiReducer } from '../api/api';
+import { destinationReducer } from './destination';
+import { deviceReducer } from './device';
+import { recordsReducer } from './records';
+
+/** `tools` reach every thunk and endpoint as their extra argument. */
+export function createStore(tools) {
+  const listeners = createListenerMiddleware({ extra: tools });
+  const store = configureStore({
+    reducer: {
+      api: apiReducer,
+      destination: destinationReducer,
+      device: deviceReducer,
+      records: recordsReducer,
+    },
+    middleware: defaults =>
+      defaults({
+        thunk: { extraArgument: tools },
+        // These walk every saved list on every action, which makes debug builds crawl.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+    // The default waits for a frame, and none is drawn in the background.
+    enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
+  });
+
+  return {
+    store,
+    listen: listeners.startListening,
+    stopListening: listeners.clearListeners,
+
+    /** Calls `onChange(value, previous)` whenever the selected value changes. */
+    watch: (select, onChange) =>
+      listeners.startListening({
+        predicate: (action, state, before) => select(state) !== select(before),
+        effect: (action, { getState, getOriginalState }) =>
+          onChange(select(getState()), select(getOriginalState())),
+      }),
+  };
+}

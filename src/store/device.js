@@ -1,0 +1,58 @@
+import { billingDay } from '@lampejo/domain/dates';
+import { createSlice } from '@reduxjs/toolkit';
+
+const setting =
+  field =>
+  (device, { payload }) => {
+    device[field] = payload;
+  };
+
+const slice = createSlice({
+  name: 'device',
+  initialState: () => ({
+    savedData: 'reading',
+    cannotSave: false,
+    foreground: false,
+    // Judged by our own requests: a suspended line reaches us but not the internet.
+    offline: false,
+    networkType: 'unknown',
+    today: billingDay(Date.now()),
+  }),
+  reducers: {
+    savedDataChanged: setting('savedData'),
+    foregroundChanged: setting('foreground'),
+    offlineChanged: setting('offline'),
+    networkTypeChanged: setting('networkType'),
+    dayChanged: setting('today'),
+    saveFailed(device) {
+      device.cannotSave = true;
+    },
+  },
+  selectors: {
+    /** 'reading', 'ready' or 'unreadable'. */
+    selectSavedData: device => device.savedData,
+    selectCannotSave: device => device.cannotSave,
+    selectForeground: device => device.foreground,
+    selectOffline: device => device.offline,
+    selectNetworkType: device => device.networkType,
+    selectToday: device => device.today,
+  },
+});
+
+export const deviceReducer = slice.reducer;
+export const {
+  savedDataChanged,
+  foregroundChanged,
+  offlineChanged,
+  networkTypeChanged,
+  dayChanged,
+  saveFailed,
+} = slice.actions;
+export const {
+  selectSavedData,
+  selectCannotSave,
+  selectForeground,
+  selectOffline,
+  selectNetworkType,
+  selectToday,
+} = slice.selectors;

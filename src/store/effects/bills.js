@@ -1,0 +1,28 @@
+import { invoicesApi } from '../../api/invoices';
+import { oneAtATime } from '../../utils/oneAtATime';
+import { confirmCopiedBill, preparePixCodes, refreshAllBills } from '../bills';
+import { selectForeground } from '../device';
+import { selectTokenIds } from '../links';
+
+// Contracts that are not on screen need not be asked about at every return to the app.
+const FRESH_FOR_SECONDS = 15 * 60;
+
+/** Has every contract's bills, and their PIX codes, on the phone before they are needed. */
+export function keepBillsReady({ store, listen, watch }) {
+  listen({
+    matcher: invoicesApi.endpoints.getInvoices.matchFulfilled,
+    effect({ meta, payload }) {
+      const contract = meta.arg.originalArgs;
+      store.dispatch(confirmCopiedBill(contract, payload));
+      store.dispatch(preparePixCodes(contract));
+    },
+  });
+
+  const refreshAll = oneAtATime(
+    () =>
+      selectForeground(store.getState()) &&
+      store.dispatch(refreshAllBills(FRESH_FOR_SECONDS)),
+  );
+  watch(selectTokenIds, refreshAll);
+  watch(selectForeground, refreshAll);
+}

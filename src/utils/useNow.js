@@ -1,0 +1,28 @@
+import { useEffect, useReducer } from 'react';
+
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
+
+/** The time now, in ms, with another render once `wakeAt(now)` comes. Infinity asks for none. */
+export function useNow(wakeAt) {
+  const [wakes, wake] = useReducer(count => count + 1, 0);
+  const now = Date.now();
+  const next = wakeAt(now);
+
+  useEffect(() => {
+    if (next < Infinity) {
+      const timer = setTimeout(
+        wake,
+        Math.min(next - Date.now(), LONGEST_TIMER_MS),
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [next, wakes]);
+
+  return now;
+}
+
+/** For `useNow`: wakes at each whole multiple of `ms`. */
+export const every = ms => now => now - (now % ms) + ms;
+
+/** For `useNow`: wakes once, when this time comes. */
+export const at = time => now => (now < time ? time : Infinity);
