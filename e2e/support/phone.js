@@ -1,0 +1,109 @@
+import { expect } from '@playwright/test';
+import { PASSWORDS } from '../../dev/fixtures/logins.js';
+import { PROVIDERS } from '../../dev/fixtures/providers.js';
+
+/** The app in Chromium, handled as a subscriber would. */
+export function drivePhone(page, stack) {
+  // Screens behind the one in front stay in the page, hidden from screen readers.
+  const inFront = page
+    .locator(':not([aria-hidden="true"], [aria-hidden="true"] *)')
+    .filter({ visible: true });
+
+  const phone = {
+    button: name => page.getByRole('button', { name }),
+    heading: name => page.getByRole('heading', { name }),
+    field: label => page.getByLabel(label, { exact: true }).and(inFront),
+    text: text => page.getByText(text).and(inFront),
+    toast: text => page.getByRole('alert').filter({ hasText: text }),
+
+    launch: () => page.goto('/phone.html'),
+    tap: name => phone.button(name).click(),
+    openTab: name => page.getByRole('tab', { name }).click(),
+    answer: name =>
+      page
+        .getByRole('dialog')
+        .getByRole('button', { name, exact: true })
+        .click(),
+    clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
+
+    /** Changes the pretend phone's conditions, such as `{network: 'none'}` or `{foreground: false}`. */
+    set: changes =>
+      page.evaluate(changed => {
+        const key = 'preview/conditions';
+        localStorage.setItem(
+          key,
+          JSON.stringify({
+            ...JSON.parse(localStorage.getItem(key)),
+            ...changed,
+          }),
+        );
+        window.dispatchEvent(new StorageEvent('storage', { key }));
+      }, changes),
+
+    /** Moves the phone's and the server's clocks together. Needs `page.clock.install()` before launch. */
+    async passTime(ms) {
+      stack.clock.advance(ms);
+      await page.clock.fastForward(ms);
+    },
+
+    async download(buttonName) {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        phone.tap(buttonName),
+      ]);
+      return {
+        name: download.suggestedFilename(),
+        bytes: Buffer.concat(
+          await (await download.createReadStream()).toArray(),
+        ),
+      };
+    },
+
+    async identify(document) {
+      await phone.field('CPF ou CNPJ').fill(document);
+      await phone.tap('Continuar');
+    },
+
+    async enterPassword(password) {
+      await phone.field('Senha').fill(password);
+      await phone.tap(/^Entrar$/);
+    },
+
+    /** From Identify to Home. */
+    async link(login, providerId = login.contracts[0].providerId) {
+      const { name } = PROVIDERS.find(
+        provider => provider.providerId === providerId,
+      );
+      await phone.identify(login.document);
+      if (
+        login.contracts.some(contract => contract.providerId !== providerId)
+      ) {
+        await phone.tap(name);
+      }
+      await phone.enterPassword(PASSWORDS[providerId]);
+      await expect(phone.button('Trocar de contrato')).toContainText(name);
+    },
+
+    /** From a fresh install to Home. Resolves to the active contract's ids. */
+    async signIn(login, providerId = login.contracts[0].providerId) {
+      await phone.launch();
+      await phone.link(login, providerId);
+      return login.contracts.find(
+        contract => contract.providerId === providerId,
+      );
+    },
+
+    async addProvider(login, providerId) {
+      await phone.tap('Trocar de contrato');
+      await phone.tap('Adicionar provedor');
+      await phone.link(login, providerId);
+    },
+
+    async switchTo(contractText) {
+      await phone.tap('Trocar de contrato');
+      await page.getByRole('radio', { name: contractText }).click();
+      await expect(phone.heading('Seus contratos')).toBeHidden();
+    },
+  };
+  return phone;
+}
