@@ -11,6 +11,7 @@ CREATE TABLE accounts (
 );
 CREATE UNIQUE INDEX ON accounts (provider_id, subscriber_id) WHERE deletion_requested_at IS NULL;
 CREATE INDEX ON accounts (doc_hash);
+CREATE INDEX ON accounts (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
 
 -- One account's hold on one contract. All that is stored about a contract hangs
 -- from its link, so the contract's next holder sees nothing of the last.
@@ -19,6 +20,8 @@ CREATE TABLE contract_links (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
   provider_id text NOT NULL,
   contract_id text NOT NULL,
+  -- When the contract left the subscriber. A provider's slip can be undone for a while.
+  lost_at timestamptz,
   UNIQUE (account_id, contract_id)
 );
 CREATE INDEX ON contract_links (provider_id, contract_id);

@@ -8,6 +8,7 @@ export const count = {
   minimum: 0,
   maximum: Number.MAX_SAFE_INTEGER,
 };
+export const binary = { type: 'string', format: 'binary' };
 export const day = { type: 'string', format: 'date' };
 export const instant = { type: 'string', format: 'date-time' };
 
@@ -25,10 +26,12 @@ export const listOf = items => ({ type: 'array', items });
 /** May be null or absent. */
 export const optional = schema => ({ ...schema, nullable: true });
 
-/** An object that requires every property not marked `optional`. */
+/** An object that requires every property that is not `optional` and has no default. */
 export const record = properties => ({
   type: 'object',
-  required: Object.keys(properties).filter(name => !properties[name].nullable),
+  required: Object.keys(properties).filter(
+    name => !properties[name].nullable && !('default' in properties[name]),
+  ),
   properties,
 });
 
@@ -37,6 +40,6 @@ export const noContent = { type: 'null', description: 'Done' };
 export const pdfFile = {
   description: 'The PDF',
   content: {
-    'application/pdf': { schema: { type: 'string', format: 'binary' } },
+    'application/pdf': { schema: binary },
   },
 };

@@ -78,10 +78,10 @@ export async function applyPasswordChange(
        SET password_hash = CASE WHEN password_verified_at > $3 THEN password_hash END
        WHERE provider_id = $1 AND subscriber_id = $2 AND deletion_requested_at IS NULL
        RETURNING account_id, password_hash IS NULL AS hash_dropped)
-     UPDATE sessions SET expires_at = created_at, renewable = false
+     UPDATE sessions SET expires_at = least(expires_at, $3, $4), renewable = false
      FROM account JOIN contract_links link USING (account_id)
      WHERE sessions.link_id = link.link_id
        AND (created_at <= $3 OR (hash_dropped AND NOT renewable))`,
-    [providerId, data.subscriberId, timestamp],
+    [providerId, data.subscriberId, timestamp, context.clock.now()],
   );
 }

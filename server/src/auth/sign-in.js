@@ -1,9 +1,7 @@
 import { contractCopy, describeContract } from '../contracts/contract.js';
+import { revokeLostContracts } from '../contracts/links.js';
 import { Refusal } from '../refusal.js';
-import {
-  findSubscribers,
-  revokeLostContracts,
-} from '../subscribers/subscriber-index.js';
+import { findSubscribers } from '../subscribers/subscriber-index.js';
 import { linkContracts } from './accounts.js';
 import {
   beginAttempt,
@@ -115,7 +113,7 @@ export async function signIn(context, { password, deviceId, ...identity }) {
       )),
     );
     // A contract may have left the subscriber while the provider was answering.
-    await revokeLostContracts(context.db, providerId, subscriber.subscriberId);
+    await revokeLostContracts(context.db, { ...subscriber, now });
   }
 
   const contracts = opened.filter(Boolean);

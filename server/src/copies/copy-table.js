@@ -1,4 +1,4 @@
-import { Refusal } from '../refusal.js';
+import { lockLink } from '../contracts/links.js';
 
 const THIS_COPY = 'link_id = $1 AND resource = $2';
 
@@ -29,14 +29,8 @@ export const saveCopy = (
   { value, body, digest, fetchedAt },
 ) =>
   context.db.transaction(async tx => {
-    // Writers take turns on the link, so that each change is noticed exactly once.
-    const held = await tx.row(
-      'SELECT 1 FROM contract_links WHERE link_id = $1 FOR NO KEY UPDATE',
-      [link.linkId],
-    );
-    if (!held) {
-      throw new Refusal('session_revoked');
-    }
+    // So that each change is noticed exactly once.
+    await lockLink(tx, link);
     const before = await readCopy(tx, resource, link);
     if (before?.fetchedAt > fetchedAt) {
       return before;

@@ -3,6 +3,7 @@ import { invoiceExtras, listInvoices } from '../provider/calls/invoices.js';
 import { readList } from '../provider/pages.js';
 import { ajv } from '../validation.js';
 import { checkedBoleto, checkedPix } from './checked-codes.js';
+import { announceInvoiceChanges } from './invoice-notices.js';
 
 const isReadable = (row, name) =>
   ajv.validate(invoiceExtras[name], row[name] ?? null);
@@ -42,6 +43,9 @@ function toInvoice(context, link, row) {
 
 export const invoicesCopy = {
   name: 'invoices',
+  find: ({ invoices }, invoiceId) =>
+    invoices.find(invoice => invoice.invoiceId === invoiceId),
+  onChange: announceInvoiceChanges,
 
   async fetch(context, link) {
     const { platform } = context.directory.get(link.providerId);

@@ -1,5 +1,6 @@
 import { billingDay } from '@lampejo/domain/dates';
 import { statusOn } from '@lampejo/domain/invoices';
+import { ownItem } from '../copies/own-item.js';
 import { sendFile } from '../http/send-file.js';
 import {
   getSlip,
@@ -10,7 +11,6 @@ import {
 import { flag, id, instant, listOf, pdfFile, record, text } from '../schema.js';
 import { invoicesCopy } from './invoice-list.js';
 import { issuePix } from './issue-pix.js';
-import { ownInvoice } from './own-invoice.js';
 
 const invoiceList = record({
   invoices: listOf(
@@ -72,7 +72,12 @@ export async function routes(app, { context }) {
       },
     },
     async ({ session, params: { invoiceId } }, reply) => {
-      const { referenceMonth } = await ownInvoice(context, session, invoiceId);
+      const { referenceMonth } = await ownItem(
+        context,
+        invoicesCopy,
+        session,
+        invoiceId,
+      );
       const bytes = await context.directory
         .get(session.providerId)
         .platform.call(getSlip, { params: { ...session, invoiceId } });

@@ -3,12 +3,7 @@ import { Refusal } from '../refusal.js';
 import { ajv, describeFaults } from '../validation.js';
 
 /** The platform is up, but this answer is not what the provider API promises. */
-export class UnusableAnswer extends Error {
-  constructor(message, statusCode) {
-    super(message);
-    this.statusCode = statusCode;
-  }
-}
+export class UnusableAnswer extends Error {}
 
 export async function readBytes(body, maxBytes) {
   const chunks = [];
@@ -16,7 +11,7 @@ export async function readBytes(body, maxBytes) {
   for await (const chunk of body) {
     size += chunk.length;
     if (size > maxBytes) {
-      throw new Error(`the answer is over ${maxBytes} bytes`);
+      throw new RangeError(`the answer is over ${maxBytes} bytes`);
     }
     chunks.push(chunk);
   }
@@ -34,25 +29,32 @@ function parseJson(bytes) {
   }
 }
 
-function failure(call, statusCode, bytes) {
-  const refusal =
-    call.refusals?.[parseJson(bytes)?.code] ?? call.refusals?.[statusCode];
-  if (typeof refusal === 'string') {
-    return new Refusal(refusal);
+function failure({ refusals = {} }, statusCode, bytes) {
+  const code = parseJson(bytes)?.code;
+  const refusal = [code, statusCode].find(key => Object.hasOwn(refusals, key));
+  if (refusal) {
+    return new Refusal(refusals[refusal]);
   }
   const message = `the answer has status ${statusCode}`;
   return statusCode >= 500 || statusCode === 429
     ? new Error(message)
-    : new UnusableAnswer(message, statusCode);
+    : new UnusableAnswer(message);
 }
 
 /**
- * The value in an answer, by the call's `answer`: a JSON Schema, 'pdf', or
- * 'bytes'. `refusals` maps the provider's error code or status to one of ours.
+ * The value in an answer, by the call's `answer`: a JSON Schema, 'pdf', 'bytes' or
+ * 'none'. `refusals` maps the provider's error code or status to one of ours.
  */
 export function readAnswer(call, statusCode, bytes) {
   if (statusCode >= 300) {
     throw failure(call, statusCode, bytes);
+  }
+  if (
+    call.answer === 'none' &&
+    bytes.length > 0 &&
+    parseJson(bytes) === undefined
+  ) {
+    throw new UnusableAnswer('the answer is a page, not an acknowledgement');
   }
   if (call.answer === 'pdf' && !isWholePdf(bytes)) {
     throw new UnusableAnswer('the answer is not a PDF');

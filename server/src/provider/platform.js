@@ -46,12 +46,13 @@ export function connectPlatform({ providerId, apiBase, apiToken }, log) {
     );
   }
 
-  function withinPatience(patienceMs, work) {
+  function withinPatience({ patienceMs = USUAL_PATIENCE_MS, silence }, work) {
     const controller = new AbortController();
     return new Promise((resolve, reject) => {
       // Rejects by itself: a call that is queued or connecting does not heed the signal.
       const timer = setTimeout(() => {
-        controller.abort(new Error(`no answer within ${patienceMs} ms`));
+        const cause = new Error(`no answer within ${patienceMs} ms`);
+        controller.abort(silence ? new Refusal(silence, { cause }) : cause);
         reject(controller.signal.reason);
       }, patienceMs);
       work(controller.signal)
@@ -64,6 +65,7 @@ export function connectPlatform({ providerId, apiBase, apiToken }, log) {
     /**
      * Makes a call from ./calls with `{params, query, json, form, patienceMs}`.
      * It throws one of the call's own `refusals`, or else `provider_unavailable`.
+     * A call's `silence` is the refusal for a timeout that is not the platform's fault.
      */
     async call(call, input = {}) {
       if (breaker.state === CircuitState.HalfOpen) {
@@ -73,7 +75,10 @@ export function connectPlatform({ providerId, apiBase, apiToken }, log) {
       }
       try {
         return await withinPatience(
-          input.patienceMs ?? call.patienceMs ?? USUAL_PATIENCE_MS,
+          {
+            patienceMs: input.patienceMs ?? call.patienceMs,
+            silence: call.silence,
+          },
           signal =>
             slots.execute(() =>
               breaker.execute(() => exchange(call, input, signal)),

@@ -1,9 +1,10 @@
+import { revokeLostContracts } from '../contracts/links.js';
 import { Refusal } from '../refusal.js';
-import { revokeLostContracts, saltedHashesOf } from './subscriber-index.js';
+import { saltedHashesOf } from './subscriber-index.js';
 
 /** Applies one subscriber's record, unless the index already holds a newer one. */
 export async function recordSubscriber(
-  { secrets },
+  { secrets, clock },
   tx,
   { providerId, timestamp, data },
 ) {
@@ -42,5 +43,5 @@ export async function recordSubscriber(
       timestamp,
     ],
   );
-  await revokeLostContracts(tx, providerId, subscriberId);
+  await revokeLostContracts(tx, { providerId, subscriberId, now: clock.now() });
 }

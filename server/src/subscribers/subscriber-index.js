@@ -24,14 +24,3 @@ export async function checkSalt({ db, secrets }) {
     );
   }
 }
-
-/** Signs out the contracts that have left their holder: one subscriber's, or a whole provider's. */
-export const revokeLostContracts = (tx, providerId, subscriberId = null) =>
-  tx.query(
-    `DELETE FROM sessions USING contract_links link JOIN accounts account USING (account_id)
-     WHERE sessions.link_id = link.link_id
-       AND account.provider_id = $1 AND ($2::text IS NULL OR account.subscriber_id = $2)
-       AND account.deletion_requested_at IS NULL
-       AND NOT EXISTS (SELECT FROM held_links held WHERE held.link_id = link.link_id)`,
-    [providerId, subscriberId],
-  );

@@ -1,0 +1,61 @@
+// What the tests of tickets, push and privacy all do as a subscriber.
+import assert from 'node:assert/strict';
+import { NOTICE_CATEGORIES } from '@lampejo/domain/notices';
+import sharp from 'sharp';
+
+export const PDF_BYTES = Buffer.from('%PDF-1.4\n%%EOF\n');
+
+export const picture = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: 'teal' } });
+
+/** A multipart body. `files` are `[name, bytes]`. */
+export function formOf(fields, files = []) {
+  const form = new FormData();
+  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
+  for (const [name, bytes] of files) {
+    form.append('fileName', name);
+    form.append(
+      'attachments',
+      new Blob([bytes], { type: 'image/jpg' }),
+      encodeURIComponent(name),
+    );
+  }
+  return form;
+}
+
+export const TICKET = { subject: 'slow', body: 'A internet está lenta.' };
+
+export async function openTicket(client, files, fields) {
+  const response = await client.post(
+    '/tickets',
+    formOf({ ...TICKET, ...fields }, files),
+  );
+  assert.equal(response.statusCode, 201, response.body);
+  return response.json();
+}
+
+/** Registers a phone for push. `news()` gives the messages since its last call. */
+export async function listenAsPhone(
+  stack,
+  client,
+  { deviceId = 'test-phone', muted = [] } = {},
+) {
+  const { pushToken } = (await client.post('/push/token', { deviceId })).json();
+  const categories = Object.fromEntries(
+    NOTICE_CATEGORIES.map(name => [name, !muted.includes(name)]),
+  );
+  const register = contract =>
+    contract.post('/push/register', { deviceId, pushToken, categories });
+  assert.equal((await register(client)).statusCode, 204);
+
+  const feed = stack.clientWith(pushToken);
+  let after = '';
+  async function news(wait = '') {
+    const { messages, cursor } = (
+      await feed.get(`/push/messages?after=${after}&wait=${wait}`)
+    ).json();
+    after = cursor;
+    return messages;
+  }
+  return { pushToken, feed, register, news };
+}
