@@ -45,6 +45,7 @@ module.exports = [
   js.configs.recommended,
   ...reactNative,
   {
+    languageOptions: { globals: { performance: 'readonly' } },
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'react/react-in-jsx-scope': 'off',
@@ -58,6 +59,20 @@ module.exports = [
   {
     files: ['{dev/preview,e2e,bench}/**'],
     languageOptions: { globals: globals.browser },
+  },
+  {
+    // React Native's settings list these, but a phone lacks all or much of each.
+    files: ['App.js', 'index.js', 'src/**', 'domain/src/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'window',
+        'document',
+        'navigator',
+        'Intl',
+        'fetch',
+      ],
+    },
   },
   restrict(['App.js', 'src/**'], noTooling, noPhoneModules),
   restrict(

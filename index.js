@@ -6,4 +6,5 @@ import { nativeServices } from './src/services/native';
 
 const runtime = createRuntime(nativeServices);
 
+nativeServices.backgroundRefresh.start(runtime.refreshInBackground);
 AppRegistry.registerComponent(name, () => () => <App runtime={runtime} />);

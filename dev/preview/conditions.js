@@ -1,7 +1,15 @@
 // The pretend phone's circumstances, which the control panel and the journeys set.
+import { useEffect, useState } from 'react';
 
 const KEY = 'preview/conditions';
-const USUAL = { network: 'wifi', foreground: true };
+const USUAL = {
+  network: 'wifi',
+  foreground: true,
+  notificationsAllowed: true,
+  closedMeanwhile: false,
+  tray: [],
+  reminders: [],
+};
 
 export const conditions = () => ({
   ...USUAL,
@@ -19,11 +27,20 @@ export function onCondition(name, listener) {
   let last = conditions()[name];
   function compare() {
     const value = conditions()[name];
-    if (value !== last) {
+    if (JSON.stringify(value) !== JSON.stringify(last)) {
       last = value;
       listener(value);
     }
   }
   window.addEventListener('storage', compare);
   return () => window.removeEventListener('storage', compare);
+}
+
+export function useCondition(name) {
+  const [value, setValue] = useState(conditions()[name]);
+  useEffect(() => {
+    setValue(conditions()[name]);
+    return onCondition(name, setValue);
+  }, [name]);
+  return value;
 }

@@ -9,29 +9,11 @@
     <title>Lampejo</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="fonts.css" />
-    <style>
-      html,
-      body,
-      #app {
-        height: 100%;
-        margin: 0;
-        overflow: hidden;
-        background: #1a1a2e;
-      }
-      #app {
-        display: flex;
-      }
-      #share-sheet {
-        margin-bottom: 16px;
-        border: 0;
-        border-radius: 16px;
-        font: 14px system-ui;
-        overflow-wrap: anywhere;
-      }
-    </style>
+    <link rel="stylesheet" href="phone.css" />
   </head>
   <body>
     <main id="app"></main>
+    <aside id="system" aria-label="System"></aside>
     <dialog id="share-sheet" aria-label="Share sheet" lang="en">
       <form method="dialog">
         <p>The phone's share sheet would send:</p>

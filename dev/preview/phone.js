@@ -4,6 +4,7 @@ import App from '../../App';
 import { createRuntime } from '../../src/runtime';
 import { selectActiveLink } from '../../src/store/links';
 import { browserServices } from './services';
+import { SystemUi } from './SystemUi';
 
 const runtime = createRuntime(browserServices);
 
@@ -14,3 +15,6 @@ runtime.watch(selectActiveLink, link => {
 });
 
 createRoot(document.getElementById('app')).render(<App runtime={runtime} />);
+createRoot(document.getElementById('system')).render(
+  <SystemUi onBackgroundRefresh={runtime.refreshInBackground} />,
+);

@@ -26,6 +26,13 @@ function describe(contract) {
   };
 }
 
+const withoutBulk = (contract = null) =>
+  JSON.parse(
+    JSON.stringify(contract, (key, value) =>
+      key === 'invoices' || key === 'base64' ? undefined : value,
+    ),
+  );
+
 export async function changeContract(world, ids, changes) {
   Object.assign(world.contract(ids), changes);
   await world.emit(ids, 'contract.changed', { contractId: ids.contractId });
@@ -90,7 +97,8 @@ export const contracts = {
         }),
       ),
       contract:
-        ids.providerId && world.provider(ids).contracts.get(ids.contractId),
+        ids.providerId &&
+        withoutBulk(world.provider(ids).contracts.get(ids.contractId)),
     }),
   },
 };

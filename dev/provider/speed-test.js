@@ -63,6 +63,16 @@ export const speedTest = {
       return Readable.from(slices(total, down(downMbps)));
     });
 
+    app.options('/speed/up', (request, reply) =>
+      reply
+        .code(204)
+        .headers({
+          'access-control-allow-headers': 'content-type',
+          'access-control-max-age': 600,
+        })
+        .send(),
+    );
+
     app.post('/speed/up', async ({ raw }, reply) => {
       const { upMbps, roundTripMs } = linkOf(world);
       const carry = up(upMbps);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import { found, refusal } from './world.js';
 
-// Files are kept in base64, which is how the agent's desk sends and shows them.
+// Files are kept in base64, which is how the agent's desk sends them.
 async function readMessage(request) {
   const message = { attachments: [] };
   for await (const part of request.parts({
@@ -21,6 +21,14 @@ async function readMessage(request) {
     }
   }
   return message;
+}
+
+function fileOf(contracts, { messageId, position }) {
+  const message = contracts
+    .flatMap(contract => contract.tickets)
+    .flatMap(ticket => ticket.messages)
+    .find(known => known.messageId === messageId);
+  return Buffer.from(found(message?.attachments[position]).base64, 'base64');
 }
 
 /** The ticket named, or else the contract's newest. */
@@ -67,17 +75,14 @@ export const tickets = {
       },
     );
 
-    app.get(
-      '/contracts/:contractId/tickets/:ticketId/files/:messageId/:position',
-      ({ params }) => {
-        const message = ticketOf(world, params).messages.find(
-          ({ messageId }) => messageId === params.messageId,
-        );
-        return Buffer.from(
-          found(message?.attachments[params.position]).base64,
-          'base64',
-        );
-      },
+    app.get('/contracts/:contractId/files/:messageId/:position', ({ params }) =>
+      fileOf([world.contract(params)], params),
+    );
+  },
+
+  openRoutes(app, world) {
+    app.get('/desk/files/:messageId/:position', ({ params }) =>
+      fileOf(world.allContracts(), params),
     );
   },
 
@@ -98,7 +103,7 @@ export const tickets = {
         ticketId,
         attachments: attachments.map(({ fileName }, position) => ({
           fileName,
-          path: `/contracts/${ids.contractId}/tickets/${ticketId}/files/${message.messageId}/${position}`,
+          path: `/contracts/${ids.contractId}/files/${message.messageId}/${position}`,
         })),
       });
     },

@@ -34,6 +34,10 @@ export function createWorld(clock, seeds) {
     provider: ({ providerId }) => found(providers.get(providerId)),
     contract: ids => found(world.provider(ids).contracts.get(ids.contractId)),
 
+    allContracts: () =>
+      [...providers.values()].flatMap(({ contracts }) => [
+        ...contracts.values(),
+      ]),
     holderOf: ids =>
       world.provider(ids).subscribers.get(world.contract(ids).subscriberId),
 

@@ -3,7 +3,9 @@ const MARKER_WINDOW = 1024;
 
 const holds = (bytes, marker) => String.fromCharCode(...bytes).includes(marker);
 
+export const startsAsPdf = bytes =>
+  holds(bytes.subarray(0, MARKER_WINDOW), '%PDF-');
+
 /** Whether a Uint8Array starts and ends as a PDF does, so is no error page or cut-off file. */
 export const isWholePdf = bytes =>
-  holds(bytes.subarray(0, MARKER_WINDOW), '%PDF-') &&
-  holds(bytes.subarray(-MARKER_WINDOW), '%%EOF');
+  startsAsPdf(bytes) && holds(bytes.subarray(-MARKER_WINDOW), '%%EOF');

@@ -9,11 +9,14 @@ export function drivePhone(page, stack) {
     .locator(':not([aria-hidden="true"], [aria-hidden="true"] *)')
     .filter({ visible: true });
 
+  const app = page.locator('#app, [role=dialog]');
+
   const phone = {
-    button: name => page.getByRole('button', { name }),
+    button: name => app.getByRole('button', { name }),
     heading: name => page.getByRole('heading', { name }),
     field: label => page.getByLabel(label, { exact: true }).and(inFront),
-    text: text => page.getByText(text).and(inFront),
+    text: text => app.getByText(text).and(inFront),
+    notification: title => page.getByRole('article', { name: title }),
     toast: text => page.getByRole('alert').filter({ hasText: text }),
 
     launch: () => page.goto('/phone.html'),
@@ -57,6 +60,30 @@ export function drivePhone(page, stack) {
           await (await download.createReadStream()).toArray(),
         ),
       };
+    },
+
+    /** Picks `{name, mimeType, buffer}` files through the button that opens a picker. */
+    async pick(buttonName, ...files) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        phone.tap(buttonName),
+      ]);
+      await chooser.setFiles(files);
+    },
+
+    /** From any tab to the filled-in ticket form. */
+    async writeTicket(subject, description) {
+      await phone.openTab('Suporte');
+      await phone.tap('Abrir chamado');
+      await page.getByRole('radio', { name: subject }).click();
+      await phone.field('O que está acontecendo?').fill(description);
+    },
+
+    /** Sends the form, and waits until the provider has been told. */
+    async sendTicket() {
+      await phone.tap('Enviar chamado');
+      await expect(phone.text(/^Protocolo \d/)).toBeVisible();
+      await stack.context.jobs.idle();
     },
 
     async identify(document) {

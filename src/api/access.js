@@ -1,7 +1,7 @@
 import { contractIds, isSameContract } from '../store/contractKey';
 import { obtainDeviceId } from '../store/install';
 import { forgetContract, linksRecord, selectLink } from '../store/links';
-import { heedSessionEnd, request } from './request';
+import { heedSessionEnd, keychainFault, request } from './request';
 
 // These are thunks and not RTK Query endpoints, which would keep their secrets in the store.
 
@@ -45,8 +45,6 @@ const linkContracts =
         await dispatch(linksRecord.update(links => withLinks(links, opened)));
       },
     );
-
-const keychainFault = () => ({ error: { code: 'keychain' } });
 
 /** Resolves to `{error}`, or to `{incomplete}` once the contracts are linked. */
 export const signIn =

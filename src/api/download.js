@@ -1,31 +1,45 @@
-import { isWholePdf } from '@lampejo/domain/pdf';
+import { startsAsPdf } from '@lampejo/domain/pdf';
 import { contractFolder } from '../store/contractKey';
 import { selectLink } from '../store/links';
-import { request } from './request';
+import { transfer } from './transfer';
 
 export const PDF = 'application/pdf';
 
+const fileAt = (uri, { path, mimeType }) => ({
+  file: { uri, mimeType, name: path.split('/').pop() },
+});
+
 /**
- * Saves one of the contract's files at `path` in its folder. Resolves to
+ * Saves the contract's file from `url` at `path` in its folder. Resolves to
  * `{file: {uri, name, mimeType}}` or `{error}`.
  */
 export const download =
-  ({ contract, path, mimeType, ...config }) =>
+  ({ contract, url, path, mimeType }) =>
   async (dispatch, getState, { services }) => {
     const { data, error } = await dispatch(
-      request({ contract, responseType: 'arraybuffer', ...config }),
+      transfer({ contract, url, responseType: 'arraybuffer' }),
     );
     if (error || !selectLink(getState(), contract)) {
       return { error: error ?? { code: 'session_revoked' } };
     }
     const bytes = new Uint8Array(data);
-    if (mimeType === PDF && !isWholePdf(bytes)) {
+    if (mimeType === PDF && !startsAsPdf(bytes)) {
       return { error: { code: 'provider_unavailable' } };
     }
     return services.files
       .save({ path: contractFolder(contract) + path, bytes, mimeType })
       .then(
-        uri => ({ file: { uri, mimeType, name: path.split('/').pop() } }),
+        uri => fileAt(uri, { path, mimeType }),
         () => ({ error: { code: 'storage' } }),
       );
+  };
+
+/** As `download`, for a file that never changes: a copy already on the phone will do. */
+export const obtainFile =
+  source =>
+  async (dispatch, getState, { services }) => {
+    const uri = await services.files
+      .locate(contractFolder(source.contract) + source.path)
+      .catch(() => null);
+    return uri ? fileAt(uri, source) : dispatch(download(source));
   };

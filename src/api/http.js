@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 const CODE_OF_FAULT = { ETIMEDOUT: 'timeout', ERR_CANCELED: 'cancelled' };
 
 function parseJson(data) {

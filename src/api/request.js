@@ -1,6 +1,8 @@
 import { offlineChanged } from '../store/device';
 import { expireLink, selectLink, unlinkContracts } from '../store/links';
 
+export const keychainFault = () => ({ error: { code: 'keychain' } });
+
 const call =
   config =>
   async (dispatch, getState, { send }) => {
@@ -36,10 +38,9 @@ export const request =
     if (!link) {
       return { error: { code: 'session_revoked' } };
     }
-    const outcome = await tokens.read(link.tokenId).then(
-      token => dispatch(call({ ...config, token })),
-      () => ({ error: { code: 'keychain' } }),
-    );
+    const outcome = await tokens
+      .read(link.tokenId)
+      .then(token => dispatch(call({ ...config, token })), keychainFault);
     await dispatch(heedSessionEnd(link, outcome.error));
     return outcome;
   };

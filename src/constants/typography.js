@@ -11,6 +11,7 @@ const face = (fontFamily, fontSize, lineHeight) => ({
 });
 
 export const typography = {
+  readout: face(BOLD, 54, 62),
   amount: face(BOLD, 38, 46),
   currency: face(REGULAR, 22, 46),
   title: face(BOLD, 26, 33),

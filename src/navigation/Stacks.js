@@ -1,15 +1,24 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { accessScreens, SignInAgain } from '../screens/Access';
+import { connectionScreens } from '../screens/Connection';
+import { FileViewer } from '../screens/Files';
 import { invoiceScreens } from '../screens/Invoices';
+import { NoticeList } from '../screens/Notices';
+import { Privacy } from '../screens/Profile';
+import { supportScreens } from '../screens/Support';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
-const openScreens = { ...accessScreens };
+const openScreens = { ...accessScreens, Privacy };
 const contractScreens = {
   Tabs,
   SignInAgain,
+  NoticeList,
+  FileViewer,
   ...invoiceScreens,
+  ...supportScreens,
+  ...connectionScreens,
 };
 
 function HeaderlessStack({ screens }) {

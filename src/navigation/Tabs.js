@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ConnectionStatus } from '../screens/Connection';
 import { Home } from '../screens/Home';
 import { InvoiceList, PaymentWatch } from '../screens/Invoices';
+import { Profile } from '../screens/Profile';
+import { TicketList, useUnreadTicketCount } from '../screens/Support';
 import { TabBar } from './TabBar';
 import { useRedirects } from './useRedirects';
 
@@ -8,7 +11,9 @@ const Tab = createBottomTabNavigator();
 const renderTabBar = props => <TabBar {...props} />;
 
 export function Tabs() {
+  const unreadTickets = useUnreadTicketCount();
   useRedirects();
+
   return (
     <>
       <PaymentWatch />
@@ -18,6 +23,13 @@ export function Tabs() {
       >
         <Tab.Screen name="Home" component={Home} />
         <Tab.Screen name="Invoices" component={InvoiceList} />
+        <Tab.Screen
+          name="Support"
+          component={TicketList}
+          options={{ tabBarBadge: unreadTickets }}
+        />
+        <Tab.Screen name="Connection" component={ConnectionStatus} />
+        <Tab.Screen name="Profile" component={Profile} />
       </Tab.Navigator>
     </>
   );

@@ -1,3 +1,5 @@
+import { createQueue } from '../utils/queue';
+
 const PREFIX = 'lampejo/';
 
 // To change what is stored, append a step `(value, key) => value` from the last version.
@@ -7,13 +9,7 @@ const VERSION = UPGRADES.length + 1;
 /** Versioned JSON on the phone's storage. Changes apply in the order they were asked for. */
 export function createArchive(storage) {
   const unreadable = new Set();
-  let lastChange = Promise.resolve();
-
-  function inTurn(change) {
-    const result = lastChange.then(change);
-    lastChange = result.catch(() => {});
-    return result;
-  }
+  const inTurn = createQueue();
 
   async function keysUnder(folder) {
     const keys = await storage.getAllKeys();

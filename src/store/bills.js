@@ -1,4 +1,4 @@
-import { isUnpaid, sortInvoices } from '@lampejo/domain/invoices';
+import { sortInvoices } from '@lampejo/domain/invoices';
 import { needsPix, usablePix } from '@lampejo/domain/payment-codes';
 import { createSelector } from '@reduxjs/toolkit';
 import { fetchNow, refresh } from '../api/api';
@@ -10,12 +10,6 @@ import { selectLinks } from './links';
 
 /** When the subscriber said "Já paguei", by invoice id. Only the provider says paid. */
 export const paidMarksRecord = contractRecord('paidMarks', {});
-
-/**
- * `{invoiceId, at}` for the bill whose code was last handed over, until it is
- * settled. It gains `confirmedOpen` once the provider has called it unpaid since.
- */
-export const lastCopyRecord = contractRecord('lastCopy', null);
 
 export const selectInvoiceAnswer = (state, contract) =>
   invoicesApi.endpoints.getInvoices.select(contractIds(contract))(state).data;
@@ -47,16 +41,6 @@ export const markAsPaid = (contract, { invoiceId }, marked) =>
     ...marks,
     [invoiceId]: marked ? new Date().toISOString() : undefined,
   }));
-
-/** Tells a bill paid after the copy from one that was paid all along, where `paidAt` cannot. */
-export const confirmCopiedBill = (contract, { invoices, stale }) =>
-  lastCopyRecord.update(contract, copy => {
-    const isOpen = invoice =>
-      invoice.invoiceId === copy.invoiceId && isUnpaid(invoice);
-    return copy && !copy.confirmedOpen && !stale && invoices.some(isOpen)
-      ? { ...copy, confirmedOpen: true }
-      : copy;
-  });
 
 export const selectIssuedPix = (state, contract, { invoiceId }) =>
   issuedPixRecord.select(state, contract)[invoiceId];

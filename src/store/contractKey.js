@@ -1,12 +1,12 @@
 import { createAction } from '@reduxjs/toolkit';
 
 // Safe in a storage key, a file path and a file URL, even where case is ignored.
-const escaped = text =>
+export const pathSafe = text =>
   text.replace(/[^a-z\d-]/g, character => `_${character.charCodeAt(0)}_`);
 
 /** Contract ids are unique only within a provider, so every key holds both. */
 export const contractKey = ({ providerId, contractId }) =>
-  `${escaped(providerId)}.${escaped(contractId)}`;
+  `${pathSafe(providerId)}.${pathSafe(contractId)}`;
 
 export const contractIds = ({ providerId, contractId }) => ({
   providerId,

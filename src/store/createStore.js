@@ -30,7 +30,11 @@ export function createStore(tools) {
   return {
     store,
     listen: listeners.startListening,
-    stopListening: listeners.clearListeners,
+
+    stop() {
+      listeners.clearListeners();
+      store.dispatch(api.util.resetApiState());
+    },
 
     /** Calls `onChange(value, previous)` whenever the selected value changes. */
     watch: (select, onChange) =>

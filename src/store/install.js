@@ -8,3 +8,5 @@ export const obtainDeviceId = () => async (dispatch, getState) => {
   await dispatch(deviceIdRecord.update(deviceId => deviceId ?? uuid.v4()));
   return deviceIdRecord.select(getState());
 };
+
+export const forgetDeviceId = () => deviceIdRecord.update(() => null);

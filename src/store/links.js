@@ -82,6 +82,6 @@ export const removeFolder =
   folder =>
   (dispatch, getState, { archive, services }) =>
     services.files
-      .removeFolder(folder)
+      .remove(folder)
       .then(() => archive.removeFolder(folder))
       .catch(() => {});

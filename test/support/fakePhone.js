@@ -17,6 +17,36 @@ function systemValue(value) {
   };
 }
 
+const fakeFiles = ({ files }) => ({
+  async save({ path, bytes }) {
+    files.set(path, bytes);
+    return `file:///${path}`;
+  },
+  // A picked file's URI is a data URL.
+  async keep({ path, uri }) {
+    files.set(path, await (await fetch(uri)).arrayBuffer());
+    return files.get(path).byteLength;
+  },
+  locate: async path => (files.has(path) ? `file:///${path}` : null),
+  formPart: async ({ path }) =>
+    files.has(path) ? new Blob([files.get(path)]) : null,
+  remove: async folder =>
+    [...files.keys()]
+      .filter(path => path.startsWith(folder))
+      .forEach(path => files.delete(path)),
+});
+
+const fakeNotifications = phone => ({
+  requestPermission: async () => (phone.permissionRequests += 1),
+  isAllowed: async () => true,
+  show: async notification => phone.tray.push(notification),
+  schedule: async planned => (phone.reminders = planned),
+  dismiss: async isUnwanted =>
+    (phone.tray = phone.tray.filter(({ data }) => !isUnwanted(data))),
+  onPress: listener =>
+    (phone.press = ({ data }, action) => listener({ ...data, action })),
+});
+
 /** A phone in memory: the `services` to hand to the app, and what they hold. */
 export function createFakePhone(apiUrl) {
   const phone = {
@@ -25,6 +55,10 @@ export function createFakePhone(apiUrl) {
     files: new Map(),
     clipboard: '',
     shared: [],
+    picked: [],
+    tray: [],
+    reminders: [],
+    permissionRequests: 0,
     network: systemValue('wifi'),
     foreground: systemValue(true),
   };
@@ -44,15 +78,11 @@ export function createFakePhone(apiUrl) {
       remove: async id => phone.keychain.delete(id),
       list: async () => [...phone.keychain.keys()],
     },
-    files: {
-      async save({ path, bytes }) {
-        phone.files.set(path, bytes);
-        return `file:///${path}`;
-      },
-      removeFolder: async folder =>
-        [...phone.files.keys()]
-          .filter(path => path.startsWith(folder))
-          .forEach(path => phone.files.delete(path)),
+    files: fakeFiles(phone),
+    notifications: fakeNotifications(phone),
+    pickers: {
+      gallery: async () => phone.picked,
+      documents: async () => phone.picked,
     },
     clipboard: { write: async text => (phone.clipboard = text) },
     share: {

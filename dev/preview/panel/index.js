@@ -1,7 +1,10 @@
 import { createRoot } from 'react-dom/client';
+import { AgentDesk } from './AgentDesk';
 import { Billing } from './Billing';
 import { Failures } from './Failures';
+import { Line } from './Line';
 import { Logins } from './Logins';
+import { Notifications } from './Notifications';
 import { Phone } from './Phone';
 import { Service } from './Service';
 import { StandInContext, useStandInState } from './stand-in';
@@ -24,8 +27,11 @@ function Panel() {
         <Logins />
         <Phone />
         <Failures />
+        <Notifications />
         <Billing />
         <Service />
+        <AgentDesk />
+        <Line />
       </div>
     </StandInContext>
   );

@@ -117,6 +117,25 @@ button[aria-pressed='true'] {
 .login button {
   flex: none;
 }
+details form {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px;
+  margin-top: 8px;
+}
+textarea,
+input {
+  width: 100%;
+}
+.message {
+  margin-top: 6px;
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
+}
+.message a {
+  display: block;
+  color: #e6c988;
+}
 @media (max-width: 820px) {
   body {
     padding: 0;

@@ -1,5 +1,4 @@
-import { useSyncExternalStore } from 'react';
-import { conditions, onCondition, setConditions } from '../conditions';
+import { setConditions, useCondition } from '../conditions';
 import { useStandIn } from './stand-in';
 
 export function Section({ title, children }) {
@@ -24,7 +23,11 @@ export function Group({ label, disabled, children }) {
 export function Action({ label, name, input }) {
   const { link, act } = useStandIn();
   return (
-    <button disabled={!link} onClick={() => act(label, name, input)}>
+    <button
+      type="button"
+      disabled={!link}
+      onClick={() => act(label, name, input)}
+    >
       {label}
     </button>
   );
@@ -49,10 +52,7 @@ export function Choice({ options, value, onChoose, ...group }) {
 
 /** A Choice of one of the pretend phone's conditions. */
 export function Condition({ name, ...choice }) {
-  const value = useSyncExternalStore(
-    listener => onCondition(name, listener),
-    () => conditions()[name],
-  );
+  const value = useCondition(name);
   return (
     <Choice
       {...choice}

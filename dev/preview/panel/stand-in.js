@@ -7,6 +7,8 @@ import {
   useSyncExternalStore,
 } from 'react';
 
+const LOOK_EVERY_MS = 2000;
+
 /** Runs one of the stand-in's actions, and resolves to its result. */
 export const callStandIn = async (name, input = {}) =>
   (await axios.post(`/stand-in/actions/${name}`, input)).data;
@@ -25,8 +27,16 @@ export function useStandInState() {
   const { providerId, contractId } = link ?? {};
 
   useEffect(() => {
-    callStandIn('inspect', { providerId, contractId }).then(setSeen);
-  }, [providerId, contractId, link, last]);
+    // Tickets arrive, and the stand-in may be restarting.
+    const look = () =>
+      callStandIn('inspect', { providerId, contractId }).then(
+        setSeen,
+        () => {},
+      );
+    const timer = setInterval(look, LOOK_EVERY_MS);
+    look();
+    return () => clearInterval(timer);
+  }, [providerId, contractId, last]);
 
   const act = (label, name, input) =>
     callStandIn(name, { providerId, contractId, ...input }).then(

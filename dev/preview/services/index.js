@@ -1,9 +1,13 @@
 import { toBlob } from 'html-to-image';
+import { blobTransfer } from '../../../src/services/blobTransfer';
 import { severable } from '../../severable-adapter';
 import { conditions, onCondition } from '../conditions';
 import { files } from './files';
 import { lifecycle } from './lifecycle';
 import { keychain, storage } from './local-storage';
+import { notifications } from './notifications';
+import { PdfView } from './PdfView';
+import { pickers } from './pickers';
 import { share } from './share';
 
 const network = {
@@ -30,12 +34,16 @@ export const browserServices = {
   apiUrl: '/api',
   httpAdapter: severable('xhr', () => conditions().network !== 'none'),
   clipboard: { write: text => navigator.clipboard.writeText(text) },
+  transfer: blobTransfer,
   backButton,
   captureView,
   files,
   keychain,
   lifecycle,
   network,
+  notifications,
+  PdfView,
+  pickers,
   share,
   storage,
 };

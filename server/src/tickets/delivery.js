@@ -50,13 +50,11 @@ async function send({ db, directory, log }, ticket, pending) {
   const patienceMs =
     attachments.length > 0 ? PATIENCE_MS.files : PATIENCE_MS.text;
   try {
-    await directory
-      .get(providerId)
-      .platform.call(putTicketMessage, {
-        params: { contractId, ...pending },
-        form,
-        patienceMs,
-      });
+    await directory.get(providerId).platform.call(putTicketMessage, {
+      params: { contractId, ...pending },
+      form,
+      patienceMs,
+    });
     return 'delivered';
   } catch (error) {
     if (error.code !== 'invalid') {

@@ -7,13 +7,13 @@ import { toastError } from '../overlays/toast';
 export const toastShareFailure = () => toastError({ code: 'share' });
 
 /** Returns a function that saves `{url, path, mimeType}` and hands it to the share sheet. */
-export function useDownloadAndShare() {
+export function useDownloadAndShare(fetchFile = download) {
   const dispatch = useDispatch();
   const contract = useContract();
   const { share } = useServices();
 
   return async source => {
-    const { file, error } = await dispatch(download({ contract, ...source }));
+    const { file, error } = await dispatch(fetchFile({ contract, ...source }));
     if (error) {
       toastError(error);
     } else {

@@ -4,7 +4,7 @@ import { palette, radius, space, tones } from '../../constants';
 import { IconTile } from '../basics/IconTile';
 import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
-import { ButtonRow } from '../controls/ButtonRow';
+import { Columns } from '../cards/Columns';
 import { Entrance } from '../motion/Entrance';
 
 // Two longer labels would wrap side by side, so they go one above the other.
@@ -78,10 +78,10 @@ export function Dialog({
                 {cancel}
               </>
             ) : (
-              <ButtonRow>
+              <Columns>
                 {cancel}
                 {confirm}
-              </ButtonRow>
+              </Columns>
             )}
           </View>
         </Entrance>

@@ -3,8 +3,8 @@ import { palette, size, space } from '../../constants';
 import { Text } from '../basics/Text';
 import { BackButton } from './BackButton';
 
-/** The top line of a pushed screen's masthead. `children` go under the title. */
-export function TitleBar({ title, subtitle, closes, action, children }) {
+/** The top line of a pushed screen's masthead. `subtitle` may be several lines. */
+export function TitleBar({ title, subtitle, closes, action }) {
   return (
     <View style={styles.bar}>
       <BackButton closes={closes} />
@@ -19,18 +19,21 @@ export function TitleBar({ title, subtitle, closes, action, children }) {
         >
           {title}
         </Text>
-        {Boolean(subtitle) && (
-          <Text
-            variant="small"
-            color={palette.quietOnDark}
-            centered
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {subtitle}
-          </Text>
-        )}
-        {children}
+        {[subtitle]
+          .flat()
+          .filter(Boolean)
+          .map(line => (
+            <Text
+              key={line}
+              variant="small"
+              color={palette.quietOnDark}
+              centered
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
+              {line}
+            </Text>
+          ))}
       </View>
       <View style={styles.action}>{action}</View>
     </View>

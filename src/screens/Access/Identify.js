@@ -16,6 +16,7 @@ import {
 import { errorText } from '../../utils/errorText';
 import { AccessPage } from './AccessPage';
 import { documentSchema, formatDocument } from './documentForm';
+import { PrivacyNote } from './PrivacyNote';
 
 export function Identify({ navigation }) {
   const { t } = useTranslation();
@@ -66,6 +67,7 @@ export function Identify({ navigation }) {
       caption={t('access.slogan')}
       title={t('access.identify.title')}
       lead={t('access.identify.lead')}
+      footnote={<PrivacyNote />}
     >
       <Field
         {...field}

@@ -24,7 +24,7 @@ function wrongPasswordText(password, { attemptsLeft }) {
   const wrong = t('access.signIn.wrong', { count: attemptsLeft });
   return password === password.trim()
     ? wrong
-    : `${wrong} ${t('access.signIn.edgeSpace')}`;
+    : `${wrong} ${t('common.edgeSpace')}`;
 }
 
 export function PasswordForm({ provider, onSubmit }) {

@@ -5,13 +5,17 @@ import { useGetContractQuery } from '../../api/contract';
 import { Masthead, Page, RefreshLine } from '../../components';
 import { radius, space } from '../../constants';
 import { useContract } from '../../store/ActiveContract';
+import { ConnectionCard } from '../Connection';
 import { ListCaveats, useBills } from '../Invoices';
+import { NoticeBell } from '../Notices';
+import { OpenTickets } from '../Support';
 import { NextBill } from './NextBill';
 import { OutageCard } from './OutageCard';
 import { ServiceStanding } from './ServiceStanding';
+import { Shortcuts } from './Shortcuts';
 import { ContractSwitcher } from './switcher/ContractSwitcher';
 
-const SHOWN = ['getInvoices', 'getContract'];
+const SHOWN = ['getInvoices', 'getContract', 'getConnection', 'getTickets'];
 
 export function Home() {
   const dispatch = useDispatch();
@@ -30,6 +34,7 @@ export function Home() {
         <Masthead style={styles.masthead}>
           <View style={styles.bar}>
             <ContractSwitcher />
+            <NoticeBell />
           </View>
           <NextBill query={query} bills={bills} />
         </Masthead>
@@ -38,6 +43,9 @@ export function Home() {
       <ListCaveats query={query} />
       <ServiceStanding bills={bills} />
       <OutageCard />
+      <ConnectionCard />
+      <Shortcuts bills={bills} />
+      <OpenTickets />
       <RefreshLine query={query} onRefresh={refresh} />
     </Page>
   );

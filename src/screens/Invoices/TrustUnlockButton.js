@@ -16,7 +16,7 @@ import { selectToday } from '../../store/device';
 import { shortDay } from '../../utils/dateText';
 
 /** Asks the provider to restore service for a few days ahead of payment. */
-export function TrustUnlockButton(props) {
+export function TrustUnlockButton({ onUnlocked, ...props }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const ask = useAsk();
@@ -45,6 +45,7 @@ export function TrustUnlockButton(props) {
     const { error } = await unlock(contract);
     if (!error) {
       toast({ title: t('home.unlock.done'), hint: t('home.unlock.doneHint') });
+      onUnlocked?.();
       return;
     }
     // Even with no answer, the provider may have unlocked the line.

@@ -1,7 +1,8 @@
 import { invoicesApi } from '../../api/invoices';
-import { oneAtATime } from '../../utils/oneAtATime';
-import { confirmCopiedBill, preparePixCodes, refreshAllBills } from '../bills';
+import { oneAtATime } from '../../utils/queue';
+import { preparePixCodes, refreshAllBills } from '../bills';
 import { selectForeground } from '../device';
+import { followCopy } from '../lastCopy';
 import { selectTokenIds } from '../links';
 
 // Contracts that are not on screen need not be asked about at every return to the app.
@@ -13,7 +14,7 @@ export function keepBillsReady({ store, listen, watch }) {
     matcher: invoicesApi.endpoints.getInvoices.matchFulfilled,
     effect({ meta, payload }) {
       const contract = meta.arg.originalArgs;
-      store.dispatch(confirmCopiedBill(contract, payload));
+      store.dispatch(followCopy(contract, payload));
       store.dispatch(preparePixCodes(contract));
     },
   });

@@ -1,7 +1,11 @@
 import { followBillingDay } from './billingDay';
 import { keepBillsReady } from './bills';
 import { followConnectivity } from './connectivity';
+import { followNotices } from './notices';
+import { keepPushRegistered } from './pushRegistration';
+import { keepRemindersCurrent } from './reminders';
 import { retryStaleAnswers } from './staleRetry';
+import { keepThreadsReady } from './threads';
 import { handBackTokens } from './tokenReturn';
 
 /** What runs whether or not a screen is up. Each takes the runtime, and may return a way to stop. */
@@ -11,4 +15,8 @@ export const effects = [
   handBackTokens,
   retryStaleAnswers,
   keepBillsReady,
+  keepThreadsReady,
+  keepPushRegistered,
+  followNotices,
+  keepRemindersCurrent,
 ];

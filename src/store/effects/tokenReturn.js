@@ -1,5 +1,5 @@
 import { request } from '../../api/request';
-import { oneAtATime } from '../../utils/oneAtATime';
+import { oneAtATime } from '../../utils/queue';
 import { selectForeground, selectOffline, selectSavedData } from '../device';
 import { selectTokenIds } from '../links';
 

@@ -15,16 +15,10 @@ import { palette, space } from '../../../constants';
 import { selectBills } from '../../../store/bills';
 import { contractKey, isSameContract } from '../../../store/contractKey';
 import { switchContract } from '../../../store/links';
-import { placeOf } from '../../../utils/names';
-
-const plain = text =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+import { placeOf, plainText } from '../../../utils/names';
 
 function matches(search, link) {
-  const known = plain(
+  const known = plainText(
     [
       link.provider.name,
       link.customerName,
@@ -33,7 +27,7 @@ function matches(search, link) {
       link.contractId,
     ].join(' '),
   );
-  return plain(search)
+  return plainText(search)
     .split(/\W+/)
     .every(word => known.includes(word));
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { RowCard, Button, ButtonRow } from '../../../components';
+import { RowCard, Button, Columns } from '../../../components';
 import { momentText } from '../../../utils/dateText';
+import { BillingTicketButton } from '../../Support';
 
 export function AwaitingConfirmation({ invoice, paidMark }) {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function AwaitingConfirmation({ invoice, paidMark }) {
         t('paying.mark.howLong'),
       ]}
     >
-      <ButtonRow>
+      <Columns>
         <Button
           compact
           variant="outline"
@@ -27,7 +28,8 @@ export function AwaitingConfirmation({ invoice, paidMark }) {
           busy={paidMark.checking}
           onPress={paidMark.check}
         />
-      </ButtonRow>
+      </Columns>
+      <BillingTicketButton invoice={invoice} about="unconfirmed" />
     </RowCard>
   );
 }

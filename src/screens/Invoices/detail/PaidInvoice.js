@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  ButtonRow,
+  Columns,
   GroupTitle,
   Page,
   toastShareFailure,
@@ -10,6 +10,7 @@ import {
 import { useServices } from '../../../services';
 import { useContract } from '../../../store/ActiveContract';
 import { contractFolder } from '../../../store/contractKey';
+import { InvoiceTickets } from '../../Support';
 import { InvoiceCard } from '../InvoiceCard';
 import { useSlip } from '../paying/useSlip';
 import { AmountBreakdown } from './AmountBreakdown';
@@ -46,7 +47,7 @@ export function PaidInvoice({ invoice, bills, query, bar }) {
           stillOverdue={bills.overdue.length > 0}
         />
       </Confirmation>
-      <ButtonRow>
+      <Columns>
         <Button
           compact
           variant="outline"
@@ -61,7 +62,7 @@ export function PaidInvoice({ invoice, bills, query, bar }) {
           label={t('paying.receipt.share')}
           onPress={() => shareImage().catch(toastShareFailure)}
         />
-      </ButtonRow>
+      </Columns>
       {next && (
         <>
           <GroupTitle>{t('paying.receipt.next')}</GroupTitle>
@@ -70,6 +71,7 @@ export function PaidInvoice({ invoice, bills, query, bar }) {
       )}
       <GroupTitle>{t('paying.receipt.breakdown')}</GroupTitle>
       <AmountBreakdown invoice={invoice} invoices={query.data.invoices} />
+      <InvoiceTickets invoice={invoice} />
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  ButtonRow,
+  Columns,
   Callout,
   Masthead,
   OutdatedBanner,
@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import { tones } from '../../../constants';
 import { useLink } from '../../../store/ActiveContract';
+import { InvoiceTickets } from '../../Support';
 import { BillHero } from '../paying/BillHero';
 import { pixCaveats, useAmountDateText } from '../paying/billNotes';
 import { useReadyPix } from '../paying/usePix';
@@ -73,7 +74,7 @@ export function UnpaidInvoice({ invoice, query, bar, copyOnArrival }) {
       )}
       <OtherWays ways={ways} pixFailed={Boolean(pix.error)} />
       <AmountBreakdown invoice={invoice} invoices={query.data.invoices} />
-      <ButtonRow>
+      <Columns>
         {!invoice.markedPaidAt && (
           <Button
             compact
@@ -92,11 +93,12 @@ export function UnpaidInvoice({ invoice, query, bar, copyOnArrival }) {
             onPress={sendCode}
           />
         )}
-      </ButtonRow>
+      </Columns>
       <VisibleCodes
         pixCode={pix.offer?.code}
         boletoDigits={ways.boleto?.digits}
       />
+      <InvoiceTickets invoice={invoice} />
     </Page>
   );
 }

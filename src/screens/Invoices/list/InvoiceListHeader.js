@@ -8,8 +8,8 @@ import {
   Masthead,
   Segments,
   Skeleton,
+  TabTitle,
   Text,
-  useContractName,
 } from '../../../components';
 import { palette } from '../../../constants';
 
@@ -39,7 +39,6 @@ function TabTotal({ bills, tab }) {
 
 export function InvoiceListHeader({ bills, failed, tab, onChangeTab }) {
   const { t } = useTranslation();
-  const contractName = useContractName();
   const options = TABS.map(value => ({
     value,
     label: [t(`invoices.tabs.${value}`), bills?.[value].length]
@@ -49,16 +48,7 @@ export function InvoiceListHeader({ bills, failed, tab, onChangeTab }) {
 
   return (
     <Masthead glowing>
-      <View>
-        <Text role="heading" variant="title" color={palette.paper}>
-          {t('invoices.title')}
-        </Text>
-        {contractName && (
-          <Text variant="small" color={palette.spark}>
-            {contractName}
-          </Text>
-        )}
-      </View>
+      <TabTitle title={t('invoices.title')} />
       {bills && <TabTotal bills={bills} tab={tab} />}
       {!bills && !failed && (
         <Skeleton>

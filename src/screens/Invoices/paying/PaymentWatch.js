@@ -5,15 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { toast, useAsk } from '../../../components';
 import { useContract } from '../../../store/ActiveContract';
-import { lastCopyRecord } from '../../../store/bills';
 import { selectForeground } from '../../../store/device';
-import { monthName } from '../../../utils/dateText';
+import {
+  forgetCopy,
+  lastCopyRecord,
+  TRIP_TO_BANK_MS,
+  warningAbout,
+} from '../../../store/lastCopy';
+import { useChecking } from '../../../utils/useChecking';
 import { at, useNow } from '../../../utils/useNow';
 import { invoiceTitle } from '../invoiceText';
 import { findBill, useSavedBills } from '../useBills';
-import { useChecking } from './useChecking';
-
-const TRIP_TO_BANK_MS = 30 * 60_000;
 
 /** Draws nothing. It follows the bill whose code was last copied, and tells how that ended. */
 export function PaymentWatch() {
@@ -23,35 +25,29 @@ export function PaymentWatch() {
   const ask = useAsk();
   const contract = useContract();
   const foreground = useSelector(selectForeground);
-  const lastCopy = useSelector(state => lastCopyRecord.select(state, contract));
-  const watchedUntil = lastCopy?.at + TRIP_TO_BANK_MS;
+  const copy = useSelector(state => lastCopyRecord.select(state, contract));
+  const watchedUntil = copy?.at + TRIP_TO_BANK_MS;
   const bills = useSavedBills();
   const invoice =
     useNow(at(watchedUntil)) < watchedUntil
-      ? findBill(bills, lastCopy.invoiceId)
+      ? findBill(bills, copy.invoiceId)
       : undefined;
   const settled = Boolean(invoice) && !isUnpaid(invoice);
 
-  useChecking('getInvoices', invoice && !settled && lastCopy.at);
+  useChecking('getInvoices', invoice && !settled && copy.at);
 
   const tell = useEffectEvent(() => {
-    const { invoiceId, status, paidAt, referenceMonth } = invoice;
-    const paidWithThisCopy =
-      status === 'paid' &&
-      (lastCopy.confirmedOpen || Date.parse(paidAt) >= lastCopy.at);
-    dispatch(lastCopyRecord.update(contract, () => null));
-
-    if (!paidWithThisCopy) {
+    const warning = warningAbout(invoice, copy);
+    dispatch(forgetCopy(contract));
+    if (warning) {
       ask({
         icon: 'hand-back-left-outline',
         tone: 'caution',
-        title: t(`paying.settled.${status}Title`),
-        message: t(`paying.settled.${status}Message`, {
-          month: monthName(referenceMonth),
-        }),
+        title: warning.title,
+        message: warning.body,
       });
     } else if (navigation.isFocused()) {
-      navigation.navigate('InvoiceDetail', { invoiceId });
+      navigation.navigate('InvoiceDetail', { invoiceId: invoice.invoiceId });
     } else {
       toast({ title: t('paying.receipt.title'), hint: invoiceTitle(invoice) });
     }

@@ -23,7 +23,7 @@ import { findBill, useBills } from '../useBills';
 import { useAmountDateText } from './billNotes';
 import { PayButton } from './PayButton';
 import { QrPanel } from './QrPanel';
-import { useChecking } from './useChecking';
+import { useChecking } from '../../../utils/useChecking';
 
 function Bill({ invoice }) {
   const { provider } = useLink();

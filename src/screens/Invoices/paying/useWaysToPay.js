@@ -5,7 +5,8 @@ import { useDispatch } from 'react-redux';
 import { toastError, toastShareFailure, useCopy } from '../../../components';
 import { useServices } from '../../../services';
 import { useContract } from '../../../store/ActiveContract';
-import { lastCopyRecord, obtainPix } from '../../../store/bills';
+import { obtainPix } from '../../../store/bills';
+import { noteCopy } from '../../../store/lastCopy';
 import { boletoCaveats, pixCaveats } from './billNotes';
 import { useSecondThought } from './useSecondThought';
 import { useSlip } from './useSlip';
@@ -27,9 +28,7 @@ export function useWaysToPay(invoice, { unguarded } = {}) {
 
   const handingOver = deliver => async () => {
     if ((unguarded || (await isSure())) && (await deliver())) {
-      dispatch(
-        lastCopyRecord.update(contract, () => ({ invoiceId, at: Date.now() })),
-      );
+      dispatch(noteCopy(contract, invoice));
     }
   };
 

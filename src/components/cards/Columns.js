@@ -2,17 +2,17 @@ import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../constants';
 
-const NARROWEST_BUTTON = 132;
+const NARROWEST = 132;
 
-/** Buttons of equal width, side by side while they fit. */
-export function ButtonRow({ children }) {
+/** Children of equal width, side by side while they fit. */
+export function Columns({ children }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {Children.toArray(children).map(child => (
         <View
           key={child.key}
-          style={[styles.cell, { flexBasis: NARROWEST_BUTTON * fontScale }]}
+          style={[styles.cell, { flexBasis: NARROWEST * fontScale }]}
         >
           {child}
         </View>

@@ -1,0 +1,9 @@
+import { api } from './api';
+
+export const connectionApi = api.injectEndpoints({
+  endpoints: build => ({
+    getConnection: build.query({
+      query: contract => ({ contract, url: '/connection' }),
+    }),
+  }),
+});

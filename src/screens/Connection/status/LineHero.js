@@ -1,0 +1,59 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { t } from 'i18next';
+import { StyleSheet, View } from 'react-native';
+import { HeroCard, Icon, Text } from '../../../components';
+import { palette, radius, space, tones } from '../../../constants';
+import { momentText } from '../../../utils/dateText';
+
+function ageText({ live, last }) {
+  if (live) {
+    return t('connection.updatedAt', {
+      time: lightFormat(live.fetchedAt, 'HH:mm:ss'),
+    });
+  }
+  return (
+    last &&
+    t(`connection.lastReading.${last.online ? 'online' : 'down'}`, {
+      when: momentText(last.fetchedAt),
+    })
+  );
+}
+
+export function LineHero({ line }) {
+  const { state, live, icon, tone, detail } = line;
+  const color = tones[tone].onDark;
+  return (
+    <HeroCard style={styles.hero}>
+      <View style={styles.halo}>
+        <View style={[styles.ring, { borderColor: color }]}>
+          <Icon name={icon} size={34} color={color} />
+        </View>
+      </View>
+      <View accessible style={styles.text}>
+        <Text
+          variant={live?.online ? 'title' : 'heading'}
+          color={palette.paper}
+        >
+          {t([
+            `connection.states.${state}.title`,
+            `connection.states.${state}.headline`,
+          ])}
+        </Text>
+        <Text variant="note" color={palette.quietOnDark}>
+          {[detail, ageText(line)].filter(Boolean).join('\n')}
+        </Text>
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: 'row', alignItems: 'center' },
+  halo: {
+    padding: 7,
+    borderRadius: radius.pill,
+    backgroundColor: palette.glass,
+  },
+  ring: { padding: space.gutter, borderRadius: radius.pill, borderWidth: 2 },
+  text: { flex: 1 },
+});

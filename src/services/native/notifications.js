@@ -1,0 +1,136 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
+import { NOTICE_CATEGORIES } from '@lampejo/domain/notices';
+import { t } from 'i18next';
+import { Linking, Platform } from 'react-native';
+import { palette } from '../../constants';
+import { createQueue } from '../../utils/queue';
+
+const COPY_PIX = 'copyPix';
+const SAME_PRESS_MS = 5000;
+const inTurn = createQueue();
+
+const opensApp = id => ({ id, launchActivity: 'default' });
+
+// Each call does nothing on the other platform, and nothing when repeated.
+const declareKinds = () =>
+  Promise.all([
+    notifee.createChannels(
+      NOTICE_CATEGORIES.map(id => ({
+        id,
+        name: t(`notices.categories.${id}`),
+        importance: AndroidImportance.HIGH,
+      })),
+    ),
+    notifee.setNotificationCategories([
+      {
+        id: COPY_PIX,
+        actions: [
+          { id: COPY_PIX, title: t('notices.copyPix'), foreground: true },
+        ],
+      },
+    ]),
+  ]);
+
+const toNative = ({ id, category, title, body, sender, offersPix, data }) => ({
+  id,
+  title,
+  body,
+  // Android reads it as HTML, and it holds a provider's text.
+  subtitle:
+    Platform.OS === 'android'
+      ? sender.replace(/[<&]/g, sign => `&#${sign.charCodeAt(0)};`)
+      : sender,
+  data: { about: JSON.stringify(data) },
+  android: {
+    channelId: category,
+    smallIcon: 'ic_notification',
+    color: palette.bronze,
+    pressAction: opensApp('default'),
+    actions: offersPix
+      ? [{ title: t('notices.copyPix'), pressAction: opensApp(COPY_PIX) }]
+      : [],
+  },
+  ios: { sound: 'default', ...(offersPix && { categoryId: COPY_PIX }) },
+});
+
+const dataOf = notification => JSON.parse(notification.data?.about ?? '{}');
+
+/** Local notifications: `{id, category, title, body, sender, offersPix, data}`. */
+export const notifications = {
+  requestPermission: () => notifee.requestPermission(),
+
+  isAllowed: async () =>
+    (await notifee.getNotificationSettings()).authorizationStatus !==
+    AuthorizationStatus.DENIED,
+
+  openSettings: () =>
+    Platform.OS === 'android'
+      ? notifee.openNotificationSettings()
+      : Linking.openSettings(),
+
+  async show(notification) {
+    await declareKinds();
+    await notifee.displayNotification(toNative(notification));
+  },
+
+  /** Makes these, each with its time `at`, the only ones pending. One whose time has passed is left as it is. */
+  schedule: planned =>
+    inTurn(async () => {
+      await declareKinds();
+      const pending = await notifee.getTriggerNotificationIds();
+      for (const id of pending.filter(
+        pendingId =>
+          !planned.some(({ id: plannedId }) => plannedId === pendingId),
+      )) {
+        await notifee.cancelTriggerNotification(id);
+      }
+      for (const notification of planned.filter(({ at }) => at > Date.now())) {
+        await notifee.createTriggerNotification(toNative(notification), {
+          type: TriggerType.TIMESTAMP,
+          timestamp: notification.at,
+          // An exact alarm needs a permission, and is silently dropped without it.
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        });
+      }
+    }),
+
+  /** Takes back the notifications on show whose `data` passes the test. */
+  async dismiss(isUnwanted) {
+    for (const {
+      id,
+      notification,
+    } of await notifee.getDisplayedNotifications()) {
+      if (notification.data?.about && isUnwanted(dataOf(notification))) {
+        await notifee.cancelDisplayedNotification(id);
+      }
+    }
+  },
+
+  /** Reports each tap once, as `{...data, action}`, including the one that launched the app. */
+  onPress(listener) {
+    let last = {};
+    async function report({ notification, pressAction }) {
+      // A launching tap arrives both as an event and as the initial notification.
+      if (last.id !== notification.id || Date.now() - last.at > SAME_PRESS_MS) {
+        last = { id: notification.id, at: Date.now() };
+        await listener({ ...dataOf(notification), action: pressAction?.id });
+        await notifee.cancelDisplayedNotification(notification.id);
+      }
+    }
+    const onEvent = async ({ type, detail }) =>
+      [EventType.PRESS, EventType.ACTION_PRESS].includes(type) &&
+      report(detail);
+
+    notifee.onForegroundEvent(onEvent);
+    notifee.onBackgroundEvent(onEvent);
+    notifee
+      .getInitialNotification()
+      .then(initial => initial && report(initial));
+  },
+};
