@@ -1,8 +1,16 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 // A debug build reaches `npm run dev` here, through `adb reverse` on Android.
-process.env.LAMPEJO_API_URL ??= 'http://localhost:3000';
+process.env.LAMPEJO_API_URL ||= 'http://localhost:3000';
 const apiUrl = process.env.LAMPEJO_API_URL;
+const isHttps = apiUrl.startsWith('https://') && URL.canParse(apiUrl);
+
+// Anchored at the root, because packages keep their code in folders named build too.
+function rootFolder(name) {
+  const literal = path.join(__dirname, name).replace(/\W/g, '\\$&');
+  return new RegExp(`^${literal}($|\\${path.sep})`);
+}
 
 const defaults = getDefaultConfig(__dirname);
 
@@ -13,7 +21,7 @@ module.exports = mergeConfig(defaults, {
     babelTransformerPath:
       require.resolve('react-native-svg-transformer/react-native'),
     getTransformOptions(entries, options, ...rest) {
-      if (!options.dev && !apiUrl.startsWith('https://')) {
+      if (!options.dev && !isHttps) {
         throw new Error(
           'A release bundle needs LAMPEJO_API_URL set to an https address.',
         );
@@ -26,6 +34,9 @@ module.exports = mergeConfig(defaults, {
     },
   },
   resolver: {
+    blockList: ['android', 'build', 'ios', 'vendor']
+      .map(rootFolder)
+      .concat(defaults.resolver.blockList),
     assetExts: defaults.resolver.assetExts.filter(ending => ending !== 'svg'),
     sourceExts: [...defaults.resolver.sourceExts, 'svg'],
   },
