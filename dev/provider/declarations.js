@@ -1,7 +1,6 @@
-import { inSaoPaulo, shiftDay } from '@lampejo/domain/dates';
-import { lightFormat } from 'date-fns/lightFormat';
+import { billingDay, billingTime, shiftDay } from '@lampejo/domain/dates';
 import { pageOf } from './pages.js';
-import { drawPdf } from './pdf.js';
+import { brazilianDate, drawPdf } from './pdf.js';
 import { found } from './world.js';
 
 const declarationEnding = (day, declarationId) => ({
@@ -12,7 +11,7 @@ const declarationEnding = (day, declarationId) => ({
 });
 
 const moment = instant =>
-  lightFormat(inSaoPaulo(instant), "dd/MM/yyyy 'às' HH:mm");
+  `${brazilianDate(billingDay(instant))} às ${billingTime(instant)}`;
 
 const draw = (provider, contract, { declarationId, periodStart, periodEnd }) =>
   drawPdf(page => {

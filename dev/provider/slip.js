@@ -1,13 +1,11 @@
 import { formatCents, formatMoney } from '@lampejo/domain/money';
 import { boletoFor } from './payment-codes.js';
-import { drawPdf } from './pdf.js';
+import { brazilianDate, drawPdf } from './pdf.js';
 
 const LEFT = 40;
 const WIDTH = 515;
 const SIDE = 135;
 const ROW = 28;
-
-const brazilianDate = day => day.split('-').reverse().join('/');
 
 function drawStatement(page, { provider, contract, invoice }) {
   page.font('Helvetica-Bold').fontSize(18).text(provider.name, LEFT, 44);

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readBoleto } from '../src/boleto.js';
-import { judgeBoleto, judgePix } from '../src/payment-codes.js';
+import {
+  judgeBoleto,
+  judgePix,
+  needsPix,
+  usablePix,
+} from '../src/payment-codes.js';
 import { pixChecksum, readPix } from '../src/pix.js';
 import { casesFor } from './cases.js';
 
@@ -65,4 +70,27 @@ test('a boleto line for another amount is withheld', () => {
   assert.deepEqual(judgeBoleto(line, { amountCents: 9990 }), {
     withheld: 'wrong_amount',
   });
+});
+
+test('a code made on request serves until it expires or the amount changes', () => {
+  const bill = { ...invoice, status: 'overdue' };
+  const now = Date.parse('2027-01-07T12:00:00-03:00');
+  const issued = { pixCode: pix(KEY), cents: 8210, issuedOn: '2027-01-07' };
+  const standing = (changes, ofBill) => {
+    const args = [{ ...bill, ...ofBill }, { ...issued, ...changes }, now];
+    return [Boolean(usablePix(...args)), needsPix(...args)];
+  };
+
+  assert.deepEqual(standing({}), [true, false]);
+  assert.deepEqual(standing({ issuedOn: '2027-01-06' }), [true, true]);
+  assert.deepEqual(
+    standing({ issuedOn: '2027-01-06', pixExpiresAt: '2027-01-08T00:00:00Z' }),
+    [true, false],
+  );
+  assert.deepEqual(standing({ pixExpiresAt: '2027-01-07T12:00:30-03:00' }), [
+    false,
+    true,
+  ]);
+  assert.deepEqual(standing({}, { amountDueCents: 8213 }), [false, true]);
+  assert.deepEqual(standing({}, { status: 'paid' }), [false, false]);
 });

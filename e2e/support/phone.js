@@ -2,6 +2,9 @@ import { expect } from '@playwright/test';
 import { PASSWORDS } from '../../dev/fixtures/logins.js';
 import { PROVIDERS } from '../../dev/fixtures/providers.js';
 
+const UNREGISTERED_SESSIONS =
+  'SELECT link_id FROM sessions EXCEPT SELECT link_id FROM push_registrations';
+
 /** The app in Chromium, handled as a subscriber would. */
 export function drivePhone(page, stack) {
   // Screens behind the one in front stay in the page, hidden from screen readers.
@@ -47,6 +50,36 @@ export function drivePhone(page, stack) {
     async passTime(ms) {
       stack.clock.advance(ms);
       await page.clock.fastForward(ms);
+    },
+
+    /** Every key, value and file path that the phone holds, as one text. */
+    everythingStored: () =>
+      page.evaluate(async () => {
+        const files = await (await caches.open('files')).keys();
+        return [
+          ...Object.entries(localStorage).flat(),
+          ...files.map(({ url }) => url),
+        ].join('\n');
+      }),
+
+    /** Keeps calls to one API path from leaving until the returned function is called. */
+    async holdCalls(path) {
+      let release;
+      const released = new Promise(resolve => (release = resolve));
+      await page.route(`**/api/${path}`, route =>
+        released.then(() => route.continue()),
+      );
+      return release;
+    },
+
+    /** Lets the call that `act` makes reach the server, and loses its answer. */
+    async loseSignalDuring(path, act) {
+      const release = await phone.holdCalls(path);
+      const isTheCall = request =>
+        request.url().endsWith(path) && request.method() !== 'GET';
+      await Promise.all([page.waitForRequest(isTheCall), act()]);
+      await phone.set({ network: 'none' });
+      release();
     },
 
     async download(buttonName) {
@@ -109,6 +142,10 @@ export function drivePhone(page, stack) {
       }
       await phone.enterPassword(PASSWORDS[providerId]);
       await expect(phone.button('Trocar de contrato')).toContainText(name);
+      // What the provider does from here on must find the phone listening.
+      await expect
+        .poll(() => stack.context.db.rows(UNREGISTERED_SESSIONS))
+        .toEqual([]);
     },
 
     /** From a fresh install to Home. Resolves to the active contract's ids. */
@@ -124,6 +161,13 @@ export function drivePhone(page, stack) {
       await phone.tap('Trocar de contrato');
       await phone.tap('Adicionar provedor');
       await phone.link(login, providerId);
+    },
+
+    async signOutOfAll() {
+      await phone.openTab('Perfil');
+      await phone.tap('Sair de todos os provedores');
+      await phone.answer('Sair');
+      await expect(phone.field('CPF ou CNPJ')).toBeVisible();
     },
 
     async switchTo(contractText) {

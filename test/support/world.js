@@ -36,6 +36,11 @@ export function setUpWorld() {
       world.runtime = undefined;
     },
 
+    replacePhone() {
+      world.quit();
+      world.phone = createFakePhone(world.stack.url);
+    },
+
     dispatch: action => world.runtime.store.dispatch(action),
     select: (selector, ...args) =>
       selector(world.runtime.store.getState(), ...args),
@@ -62,7 +67,7 @@ export function setUpWorld() {
     global.IS_REACT_ACT_ENVIRONMENT = false;
     world.stack = await global.startThrowawayStack();
     world.provider = world.stack.provider;
-    world.phone = createFakePhone(world.stack.url);
+    world.replacePhone();
   });
 
   afterEach(async () => {

@@ -1,6 +1,5 @@
-import { billingDay, inSaoPaulo } from '@lampejo/domain/dates';
+import { billingDay, billingTime } from '@lampejo/domain/dates';
 import { shownCents } from '@lampejo/domain/invoices';
-import { lightFormat } from 'date-fns/lightFormat';
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -19,7 +18,7 @@ import { monthOfYear } from '../invoiceText';
 
 function paidAtText(paidAt) {
   const date = fullDay(billingDay(paidAt));
-  const time = lightFormat(inSaoPaulo(paidAt), 'HH:mm');
+  const time = billingTime(paidAt);
   // Providers that know only the day send its midnight.
   return time === '00:00' ? date : t('paying.receipt.paidAt', { date, time });
 }
