@@ -1,7 +1,12 @@
 import axios from 'axios';
 
 // A client of its own, so that no token or cookie of ours can reach the speed test's network.
-const client = axios.create({ adapter: 'xhr', withCredentials: false });
+const client = axios.create({
+  adapter: 'xhr',
+  withCredentials: false,
+  // axios does not recognise React Native's Blob, and would send its handle as JSON.
+  transformRequest: [],
+});
 
 /**
  * Moves a speed test's bytes as blobs, which stay in native memory. Each
@@ -31,7 +36,8 @@ export const blobTransfer = {
           headers: { 'Content-Type': 'application/octet-stream' },
           onUploadProgress: ({ loaded }) => onProgress(loaded),
         }),
-      release: async () => body.close?.(),
+      // Its slices keep a blob open, so the garbage collector is what frees it.
+      release: async () => {},
     };
   },
 };
