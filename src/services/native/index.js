@@ -4,6 +4,7 @@ import { backgroundRefresh } from './backgroundRefresh';
 import { captureView } from './captureView';
 import { clipboard } from './clipboard';
 import { files } from './files';
+import { httpAdapter } from './httpAdapter';
 import { keychain } from './keychain';
 import { lifecycle } from './lifecycle';
 import { network } from './network';
@@ -15,14 +16,13 @@ import { transfer } from './transfer';
 
 export const nativeServices = {
   apiUrl: process.env.LAMPEJO_API_URL,
-  // fetch resolves through a timer, and timers stand still in the background.
-  httpAdapter: 'xhr',
   storage: AsyncStorage,
   backButton,
   backgroundRefresh,
   captureView,
   clipboard,
   files,
+  httpAdapter,
   keychain,
   lifecycle,
   network,
