@@ -1,6 +1,7 @@
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -12,8 +13,8 @@ import { palette } from '../../constants';
 import { createQueue } from '../../utils/queue';
 
 const COPY_PIX = 'copyPix';
-const SAME_PRESS_MS = 5000;
 const inTurn = createQueue();
+let permissionRequest;
 
 const opensApp = id => ({ id, launchActivity: 'default' });
 
@@ -51,6 +52,9 @@ const toNative = ({ id, category, title, body, sender, offersPix, data }) => ({
     channelId: category,
     smallIcon: 'ic_notification',
     color: palette.bronze,
+    showTimestamp: true,
+    // Without a style, a long body is cut short and cannot be expanded.
+    style: { type: AndroidStyle.BIGTEXT, text: body },
     pressAction: opensApp('default'),
     actions: offersPix
       ? [{ title: t('notices.copyPix'), pressAction: opensApp(COPY_PIX) }]
@@ -63,7 +67,11 @@ const dataOf = notification => JSON.parse(notification.data?.about ?? '{}');
 
 /** Local notifications: `{id, category, title, body, sender, offersPix, data}`. */
 export const notifications = {
-  requestPermission: () => notifee.requestPermission(),
+  // Android resumes the app before it delivers the answer, and asking then would prompt again.
+  requestPermission: () =>
+    (permissionRequest ??= notifee.requestPermission().finally(() => {
+      permissionRequest = undefined;
+    })),
 
   isAllowed: async () =>
     (await notifee.getNotificationSettings()).authorizationStatus !==
@@ -83,12 +91,11 @@ export const notifications = {
   schedule: planned =>
     inTurn(async () => {
       await declareKinds();
-      const pending = await notifee.getTriggerNotificationIds();
-      for (const id of pending.filter(
-        pendingId =>
-          !planned.some(({ id: plannedId }) => plannedId === pendingId),
-      )) {
-        await notifee.cancelTriggerNotification(id);
+      const plannedIds = planned.map(({ id }) => id);
+      for (const id of await notifee.getTriggerNotificationIds()) {
+        if (!plannedIds.includes(id)) {
+          await notifee.cancelTriggerNotification(id);
+        }
       }
       for (const notification of planned.filter(({ at }) => at > Date.now())) {
         await notifee.createTriggerNotification(toNative(notification), {
@@ -102,10 +109,8 @@ export const notifications = {
 
   /** Takes back the notifications on show whose `data` passes the test. */
   async dismiss(isUnwanted) {
-    for (const {
-      id,
-      notification,
-    } of await notifee.getDisplayedNotifications()) {
+    const displayed = await notifee.getDisplayedNotifications();
+    for (const { id, notification } of displayed) {
       if (notification.data?.about && isUnwanted(dataOf(notification))) {
         await notifee.cancelDisplayedNotification(id);
       }
@@ -114,11 +119,11 @@ export const notifications = {
 
   /** Reports each tap once, as `{...data, action}`, including the one that launched the app. */
   onPress(listener) {
-    let last = {};
+    let lastId;
     async function report({ notification, pressAction }) {
       // A launching tap arrives both as an event and as the initial notification.
-      if (last.id !== notification.id || Date.now() - last.at > SAME_PRESS_MS) {
-        last = { id: notification.id, at: Date.now() };
+      if (lastId !== notification.id) {
+        lastId = notification.id;
         await listener({ ...dataOf(notification), action: pressAction?.id });
         await notifee.cancelDisplayedNotification(notification.id);
       }
@@ -129,8 +134,9 @@ export const notifications = {
 
     notifee.onForegroundEvent(onEvent);
     notifee.onBackgroundEvent(onEvent);
+    // Reopened from Recents, Android repeats an old launch's notification, without its action.
     notifee
       .getInitialNotification()
-      .then(initial => initial && report(initial));
+      .then(initial => initial?.pressAction && report(initial));
   },
 };
