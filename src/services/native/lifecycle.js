@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
 // iOS is 'inactive' under a system dialog or Control Centre, while still on screen.
-const isOnScreen = state => state !== 'background';
+const isOnScreen = state => state === 'active' || state === 'inactive';
 
 export const lifecycle = {
   isForeground: () => isOnScreen(AppState.currentState),
