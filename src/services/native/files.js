@@ -15,6 +15,9 @@ const DOWNLOADS = `${CachesDirectoryPath}/lampejo/`;
 // The system may empty the cache, and a draft's files cannot be fetched again.
 const KEPT = `${DocumentDirectoryPath}/lampejo/`;
 
+const uriOf = target =>
+  `file://${target.split('/').map(encodeURIComponent).join('/')}`;
+
 const makeFolderFor = target =>
   mkdir(target.slice(0, target.lastIndexOf('/')), {
     NSURLIsExcludedFromBackupKey: true,
@@ -31,8 +34,14 @@ export const files = {
   /** Writes `bytes` at `path`, and resolves to the file's URI. */
   async save({ path, bytes }) {
     await makeFolderFor(DOWNLOADS + path);
-    await writeFile(DOWNLOADS + path, fromByteArray(bytes), 'base64');
-    return `file://${DOWNLOADS}${path}`;
+    try {
+      await writeFile(DOWNLOADS + path, fromByteArray(bytes), 'base64');
+    } catch (error) {
+      // A full disk leaves part of the file, which `locate` would take for all of it.
+      await files.remove(path);
+      throw error;
+    }
+    return uriOf(DOWNLOADS + path);
   },
 
   /** Moves a picker's temporary file to `path`, and resolves to its size. */
@@ -45,7 +54,7 @@ export const files = {
   /** The URI of the file at `path`, or null. */
   async locate(path) {
     const [target] = await existing(path);
-    return target ? `file://${target}` : null;
+    return target ? uriOf(target) : null;
   },
 
   /** What FormData takes for the file, or null if it is gone. */
