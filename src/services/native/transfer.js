@@ -12,7 +12,7 @@ async function sendFile(url, size, { signal, onProgress }) {
     BlobUtil.wrap(pathFor(size)),
   );
   const cancel = () => task.cancel();
-  task.uploadProgress(written => onProgress(Number(written)));
+  task.uploadProgress(written => onProgress(written));
   signal.addEventListener('abort', cancel);
   const { status } = (
     await task.finally(() => signal.removeEventListener('abort', cancel))
