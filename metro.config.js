@@ -12,6 +12,14 @@ function rootFolder(name) {
   return new RegExp(`^${literal}($|\\${path.sep})`);
 }
 
+// Each has an ES and a CommonJS build. We import one, and Metro would give their add-ons the other.
+const ALWAYS_AS_ES_MODULE = ['@reduxjs/toolkit', 'react-hook-form', 'reselect'];
+
+function resolveRequest(context, name, platform) {
+  const isESMImport = context.isESMImport || ALWAYS_AS_ES_MODULE.includes(name);
+  return context.resolveRequest({ ...context, isESMImport }, name, platform);
+}
+
 const defaults = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaults, {
@@ -34,6 +42,7 @@ module.exports = mergeConfig(defaults, {
     },
   },
   resolver: {
+    resolveRequest,
     blockList: ['android', 'build', 'ios', 'vendor']
       .map(rootFolder)
       .concat(defaults.resolver.blockList),

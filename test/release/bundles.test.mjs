@@ -15,6 +15,16 @@ import {
 const API_URL = 'https://api.example.com';
 const MAX_MEGABYTES = 4.5;
 const NEVER_SHIPPED = ['bench', 'dev', 'e2e', 'server', 'test'];
+const WITH_TWO_BUILDS = [
+  '@reduxjs/toolkit',
+  'axios',
+  'i18next',
+  'immer',
+  'react-hook-form',
+  'react-redux',
+  'redux',
+  'reselect',
+];
 
 const output = mkdtempSync(path.join(tmpdir(), 'lampejo-bundles-'));
 after(() => rmSync(output, { recursive: true }));
@@ -37,7 +47,14 @@ const buildRelease = ({ platform, apiUrl, bundle }) =>
 for (const platform of ['android', 'ios']) {
   describe(`the release bundle for ${platform}`, () => {
     const bundle = path.join(output, `${platform}.js`);
-    before(() => buildRelease({ platform, apiUrl: API_URL, bundle }));
+    let sources;
+    const filesIn = folder =>
+      sources.filter(file => file.startsWith(fromRoot(folder) + path.sep));
+
+    before(async () => {
+      await buildRelease({ platform, apiUrl: API_URL, bundle });
+      ({ sources } = readJson(`${bundle}.map`));
+    });
 
     it(`is under ${MAX_MEGABYTES} MB`, t => {
       t.diagnostic(`${megabytes(bundle).toFixed(2)} MB of JavaScript`);
@@ -51,12 +68,19 @@ for (const platform of ['android', 'ios']) {
     });
 
     it('holds nothing of the tooling or the server', () => {
-      const { sources } = readJson(`${bundle}.map`);
-      const filesIn = folder =>
-        sources.filter(file => file.startsWith(fromRoot(folder) + path.sep));
-
       assert.notEqual(filesIn('src').length, 0);
       assert.deepEqual(NEVER_SHIPPED.flatMap(filesIn), []);
+    });
+
+    it('holds one build of each package that ships two', () => {
+      const rtkQuery = filesIn('node_modules/@reduxjs/toolkit/dist/query');
+
+      for (const name of WITH_TWO_BUILDS) {
+        const builds = filesIn(`node_modules/${name}`).filter(
+          file => !rtkQuery.includes(file),
+        );
+        assert.equal(builds.length, 1, `${name}: ${builds.join(', ')}`);
+      }
     });
 
     const skip = !hermesc && `hermes-compiler has no binary for ${machine}`;
