@@ -12,7 +12,7 @@ export function drivePhone(page, stack) {
     .locator(':not([aria-hidden="true"], [aria-hidden="true"] *)')
     .filter({ visible: true });
 
-  const app = page.locator('#app, [role=dialog]');
+  const app = page.locator('#app');
 
   const phone = {
     button: name => app.getByRole('button', { name }),

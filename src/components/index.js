@@ -1,4 +1,5 @@
 export * from './actions/callProvider';
+export * from './actions/useAnnouncement';
 export * from './actions/useCopy';
 export * from './actions/useDownloadAndShare';
 export * from './actions/useSavedFile';

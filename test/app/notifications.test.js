@@ -34,7 +34,7 @@ test('7. Notify on agent reply, with FakePushService', async () => {
   const push = await handInFakePush();
   await world.launch();
   const contract = await world.signIn(LOGINS.upToDate);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Suporte' }));
+  fireEvent.press(await screen.findByLabelText('Suporte'));
   fireEvent.press(await screen.findByRole('button', { name: 'Abrir chamado' }));
   fireEvent.press(await screen.findByRole('radio', { name: 'Outro' }));
   fireEvent.changeText(

@@ -1,21 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, tones } from '../../constants';
+import { useAnnouncement } from '../actions/useAnnouncement';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 
 /**
  * A tinted strip with a bold `lead`, a `text`, and perhaps an `action` at its
- * end. Screen readers hear its changes, unless it is `quiet`.
+ * end. One that answers a tap is `spoken` by screen readers.
  */
-export function Callout({ tone = 'neutral', icon, lead, text, action, quiet }) {
+export function Callout({
+  tone = 'neutral',
+  icon,
+  lead,
+  text,
+  action,
+  spoken,
+}) {
   const { ink, tint } = tones[tone];
+  useAnnouncement(spoken && [lead, text].filter(Boolean).join(' '));
+
   return (
     <View style={[styles.callout, { backgroundColor: tint }]}>
       <Icon name={icon} color={ink} />
       <Text
         variant="note"
         color={ink}
-        aria-live={quiet ? 'off' : 'polite'}
+
         style={styles.text}
       >
         {lead && (

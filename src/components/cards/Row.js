@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
     columnGap: space.snug,
     rowGap: space.tight,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink too, Yoga would ignore the basis and never wrap.
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,13 +1,11 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { tones } from '../../constants';
+import { useAnnouncement } from '../actions/useAnnouncement';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 
 export function FieldError({ message }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View role="alert" style={styles.error}>

@@ -1,6 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { palette, radius, space, tones } from '../../constants';
+import { useServices } from '../../services';
+import { useAnnouncement } from '../actions/useAnnouncement';
 import { IconTile } from '../basics/IconTile';
 import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
@@ -22,6 +31,16 @@ export function Dialog({
   onAnswer,
 }) {
   const { t } = useTranslation();
+  const { backButton } = useServices();
+  const dismiss = () => onAnswer(null);
+  const onBack = useEffectEvent(dismiss);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    return backButton.intercept(() => onBack());
+  }, [backButton]);
+  useAnnouncement(`${title}. ${message}`);
+
   const destructive = tone === 'bad' && Boolean(cancelLabel);
   const confirm = (
     <Button
@@ -42,19 +61,19 @@ export function Dialog({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <View
+      aria-modal
+      role="dialog"
       aria-label={title}
-      onRequestClose={() => onAnswer(null)}
+      onAccessibilityEscape={dismiss}
+      style={StyleSheet.absoluteFill}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.stage}>
         <Pressable
           aria-hidden
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={() => onAnswer(null)}
+          onPress={dismiss}
         />
         <Entrance spring style={styles.dialog}>
           <View
@@ -86,7 +105,7 @@ export function Dialog({
           </View>
         </Entrance>
       </ScrollView>
-    </Modal>
+    </View>
   );
 }
 

@@ -1,4 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette } from '../../constants';
 import { Dialog } from './Dialog';
 
 const AskContext = createContext();
@@ -9,7 +11,10 @@ const AskContext = createContext();
  */
 export const useAsk = () => useContext(AskContext);
 
-/** Holds the app's one dialog. Questions asked at once take turns. */
+/**
+ * Holds the app's one dialog. Questions asked at once take turns. It is no native
+ * Modal, which on iOS would take a share sheet opened by its answer down with it.
+ */
 export function DialogHost({ children }) {
   const [[question], setQuestions] = useState([]);
   const ask = useCallback(
@@ -27,8 +32,18 @@ export function DialogHost({ children }) {
 
   return (
     <AskContext value={ask}>
-      {children}
+      <View
+        aria-hidden={Boolean(question)}
+        collapsable={false}
+        style={styles.app}
+      >
+        {children}
+      </View>
       {question && <Dialog {...question.props} onAnswer={answer} />}
     </AskContext>
   );
 }
+
+const styles = StyleSheet.create({
+  app: { flex: 1, backgroundColor: palette.page },
+});

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { palette, radius, size, space, tones } from '../../constants';
@@ -21,6 +21,8 @@ export function toast({ title, hint, tone = 'good' }) {
     SHORTEST_MS,
     spoken.length * MS_PER_CHARACTER,
   );
+  // Android's keyboard would cover it.
+  Keyboard.dismiss();
   Toast.show({
     type: 'card',
     text1: title,

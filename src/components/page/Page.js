@@ -42,6 +42,8 @@ export function Page({
     (underTabBar ? size.tabBar + space.gutter : 0);
 
   const scrolling = {
+    // So that a keyboard can scroll a page with no control in it.
+    tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [
       styles.content,
@@ -72,7 +74,11 @@ export function Page({
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, style]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={[styles.page, style]}
+    >
       <SystemBar onDark />
       {bar && <Masthead>{bar}</Masthead>}
       {list ? (

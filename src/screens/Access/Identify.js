@@ -79,6 +79,7 @@ export function Identify({ navigation }) {
         autoComplete="username"
         autoCorrect={false}
         enterKeyHint="go"
+        inputAccessoryViewButtonLabel={t('access.identify.continue')}
         onChangeText={text => {
           setSetback(undefined);
           field.onChangeText(formatDocument(text));
@@ -99,6 +100,7 @@ export function Identify({ navigation }) {
           icon="information-outline"
           lead={setback.lead}
           text={setback.text}
+          spoken
         />
       )}
       <Button

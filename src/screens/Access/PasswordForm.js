@@ -8,6 +8,7 @@ import {
   callProvider,
   PasswordField,
   toast,
+  useAnnouncement,
   useAsk,
   useFormField,
   useSingleRun,
@@ -35,6 +36,7 @@ export function PasswordForm({ provider, onSubmit }) {
     resolver: yupResolver(schema),
   });
   const field = useFormField(control, 'password');
+  useAnnouncement(timeLeft && t('access.signIn.locked'));
   const failure = formState.errors.root?.message;
 
   const [submit, submitting] = useSingleRun(
@@ -88,13 +90,17 @@ export function PasswordForm({ provider, onSubmit }) {
         <Callout
           tone="bad"
           icon="lock-clock"
-          quiet
           lead={t('access.signIn.locked')}
           text={t('access.signIn.lockedFor', { time: timeLeft })}
         />
       )}
       {failure && (
-        <Callout tone="caution" icon="information-outline" text={failure} />
+        <Callout
+          tone="caution"
+          icon="information-outline"
+          text={failure}
+          spoken
+        />
       )}
       <Button
         pill

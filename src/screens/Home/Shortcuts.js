@@ -88,6 +88,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.hair,
     paddingVertical: space.snug,
   },
-  shortcut: { width: '25%', alignItems: 'center', gap: 6, paddingVertical: 6 },
+  shortcut: {
+    flexGrow: 1,
+    minWidth: '21%',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 6,
+  },
   wide: { width: '50%' },
 });

@@ -12,7 +12,7 @@ const TOPICS = {
 export function Privacy() {
   const { t } = useTranslation();
   return (
-    <Page tabIndex={0} bar={<TitleBar title={t('privacy.title')} />}>
+    <Page bar={<TitleBar title={t('privacy.title')} />}>
       <Text variant="medium">{t('privacy.lead')}</Text>
       {Object.entries(TOPICS).map(([topic, look]) => (
         <RowCard key={topic} {...look} title={t(`privacy.${topic}.title`)}>

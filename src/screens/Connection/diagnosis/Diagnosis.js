@@ -8,6 +8,7 @@ import {
   RowsSkeleton,
   Text,
   TitleBar,
+  useAnnouncement,
   useContractName,
 } from '../../../components';
 import { useContract } from '../../../store/ActiveContract';
@@ -44,6 +45,13 @@ export function Diagnosis() {
   }
 
   const headings = [repeated && 'headingAgain', 'heading'].filter(Boolean);
+  const heading = t(
+    report
+      ? headings.map(key => `diagnosis.outcomes.${report.outcome}.${key}`)
+      : 'diagnosis.checking',
+  );
+  useAnnouncement(heading);
+
   return (
     <Page
       bar={
@@ -59,12 +67,8 @@ export function Diagnosis() {
         )
       }
     >
-      <Text role="heading" variant="heading" aria-live="polite">
-        {t(
-          report
-            ? headings.map(key => `diagnosis.outcomes.${report.outcome}.${key}`)
-            : 'diagnosis.checking',
-        )}
+      <Text role="heading" variant="heading">
+        {heading}
       </Text>
       {report ? (
         <>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Button, Card, Text, useCopy } from '../../../components';
@@ -8,8 +7,6 @@ import { palette } from '../../../constants';
 export function ChangeReview({ changes, contractName }) {
   const { t } = useTranslation();
   const copy = useCopy();
-  // The toast is behind the dialog, so the button says it too.
-  const [copied, setCopied] = useState(false);
 
   return (
     <>
@@ -34,12 +31,12 @@ export function ChangeReview({ changes, contractName }) {
           <Button
             compact
             variant="outline"
-            icon={copied ? 'check' : 'content-copy'}
-            label={t(copied ? 'router.confirm.copied' : 'router.confirm.copy')}
+            icon="content-copy"
+            label={t('router.confirm.copy')}
             onPress={() =>
               copy(changes.password, {
                 title: t('router.confirm.copied'),
-              }).then(setCopied)
+              })
             }
           />
         )}

@@ -73,7 +73,7 @@ export function WifiForm({ current }) {
           {t('router.subnet', { subnet: subnetOf(current.lanCidr) })}
         </Text>
       </Card>
-      {outcome && <Callout {...outcome.callout} />}
+      {outcome && <Callout {...outcome.callout} spoken />}
       <Button
         label={t('router.save')}
         busy={saving}

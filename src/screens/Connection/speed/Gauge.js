@@ -68,7 +68,7 @@ export function Gauge({ test: { status, phase, figures }, planMbps }) {
 }
 
 const styles = StyleSheet.create({
-  gauge: { alignItems: 'center', gap: space.gap },
+  gauge: { alignItems: 'center', gap: space.gap, marginTop: space.tight },
   readout: {
     position: 'absolute',
     top: 44,

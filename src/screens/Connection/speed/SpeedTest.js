@@ -99,7 +99,7 @@ export function SpeedTest() {
         </Masthead>
       }
     >
-      <Callout {...remarkOn(test, { offline, planDownMbps })} />
+      <Callout {...remarkOn(test, { offline, planDownMbps })} spoken />
       <SpeedHistory results={results} />
     </Page>
   );

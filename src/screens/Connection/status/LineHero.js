@@ -22,33 +22,37 @@ function ageText({ live, last }) {
 export function LineHero({ line }) {
   const { state, live, icon, tone, detail } = line;
   const color = tones[tone].onDark;
+  const notes = (
+    <Text variant="note" color={palette.quietOnDark}>
+      {[detail, ageText(line)].filter(Boolean).join('\n')}
+    </Text>
+  );
+
   return (
-    <HeroCard style={styles.hero}>
-      <View style={styles.halo}>
-        <View style={[styles.ring, { borderColor: color }]}>
-          <Icon name={icon} size={34} color={color} />
+    <HeroCard>
+      <View style={styles.row}>
+        <View style={styles.halo}>
+          <View style={[styles.ring, { borderColor: color }]}>
+            <Icon name={icon} size={34} color={color} />
+          </View>
+        </View>
+        <View accessible style={styles.text}>
+          <Text
+            variant={live?.online ? 'title' : 'barTitle'}
+            color={palette.paper}
+          >
+            {t(`connection.states.${state}.${live ? 'title' : 'headline'}`)}
+          </Text>
+          {live && notes}
         </View>
       </View>
-      <View accessible style={styles.text}>
-        <Text
-          variant={live?.online ? 'title' : 'heading'}
-          color={palette.paper}
-        >
-          {t([
-            `connection.states.${state}.title`,
-            `connection.states.${state}.headline`,
-          ])}
-        </Text>
-        <Text variant="note" color={palette.quietOnDark}>
-          {[detail, ageText(line)].filter(Boolean).join('\n')}
-        </Text>
-      </View>
+      {!live && notes}
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   halo: {
     padding: 7,
     borderRadius: radius.pill,

@@ -44,7 +44,7 @@ export function MonthlyChart({ paid }) {
           description: describe(bar),
         }))}
       />
-      <Text variant="small" color={palette.quiet} aria-live="polite">
+      <Text variant="small" color={palette.quiet}>
         {describe(selected)}
         {selected.change !== null && `, ${changeInWords(selected.change)}`}
       </Text>

@@ -7,6 +7,8 @@ import { noPixText, pixCaveats } from './billNotes';
 import { useReadyPix } from './usePix';
 
 const LARGEST = 360;
+const SMALLEST = 220;
+const AROUND_THE_CODE = 400;
 // Cameras need a white margin about four modules wide.
 const QUIET_ZONE = 24;
 
@@ -15,7 +17,11 @@ export function QrPanel({ invoice, children }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { offer, error } = useReadyPix(invoice);
-  const side = Math.min(LARGEST, width - 2 * space.wide, height / 2);
+  const side = Math.min(
+    LARGEST,
+    width - 2 * space.wide,
+    Math.max(SMALLEST, height - AROUND_THE_CODE),
+  );
 
   if (error) {
     return (

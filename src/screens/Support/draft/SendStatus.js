@@ -42,6 +42,7 @@ export function SendStatus({ draft: { sending, progress, failure, barred } }) {
         icon="alert-circle-outline"
         lead={t('support.sending.failed')}
         text={cause}
+        spoken
       />
     );
   }

@@ -56,12 +56,12 @@ export const Bubble = memo(
 const styles = StyleSheet.create({
   bubble: {
     gap: 6,
-    maxWidth: '84%',
+    maxWidth: '88%',
     paddingHorizontal: 14,
     paddingVertical: space.gap,
     borderRadius: radius.card + 2,
   },
-  wide: { width: '84%' },
+  wide: { width: '88%' },
   own: {
     alignSelf: 'flex-end',
     borderBottomRightRadius: 6,

@@ -72,6 +72,7 @@ export function SentFile({ attachment }) {
       tone="bad"
       title={fileName}
       detail={bytesText(sizeBytes)}
+      trailing={null}
       {...opening}
     />
   ) : (
