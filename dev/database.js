@@ -49,6 +49,21 @@ export async function provideDatabase(
   });
   return {
     url: Object.assign(new URL(serverUrl), { pathname: name }).href,
+    /** Cuts every connection to this database, and lets none in while `during` runs. */
+    async interrupt(during) {
+      const allowConnections = allowed =>
+        administer(client =>
+          client.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS ${allowed}`),
+        );
+      await allowConnections(false);
+      await administer(client =>
+        client.query(
+          'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1',
+          [name],
+        ),
+      );
+      await during().finally(() => allowConnections(true));
+    },
     drop: () =>
       administer(client => client.query(`DROP DATABASE ${name} WITH (FORCE)`)),
   };

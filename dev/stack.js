@@ -13,20 +13,23 @@ const DEV_SECRETS = {
   SECRET_KEY: 'development-only-secret-key-000001',
 };
 
-/** The real server on a migrated database, with the stand-in as its providers. */
-export async function startStack({
+/** The settings of a development server on this database. */
+export const environmentFor = (databaseUrl, settings) => ({
+  ...DEV_SECRETS,
+  DATABASE_URL: databaseUrl,
+  PORT: 0,
+  ...settings,
+});
+
+/** All that a server needs: a migrated database, with the stand-in as its synced providers. */
+export async function prepareStack({
   databaseUrl,
   settings,
   providerPort,
   clock,
   log,
 }) {
-  const environment = {
-    ...DEV_SECRETS,
-    DATABASE_URL: databaseUrl,
-    PORT: 0,
-    ...settings,
-  };
+  const environment = environmentFor(databaseUrl, settings);
   await migrate(databaseUrl);
   const context = createContext({
     settings: readSettings(environment),
@@ -39,21 +42,28 @@ export async function startStack({
   });
 
   await applyEntries(context, provider.directory);
-  const { app, url } = await startServer(context);
+  await context.directory.load();
   for (const { providerId } of provider.directory) {
-    await syncSubscribers(context, providerId);
+    // The stand-in starts afresh, whatever an earlier run left in the database.
+    await syncSubscribers(context, providerId, { allowMassRemoval: true });
   }
-  provider.sendEventsTo(url);
+  return { context, provider, environment };
+}
+
+/** The real server, in this process, on a prepared stack. */
+export async function startStack(options) {
+  const { context, provider, environment } = await prepareStack(options);
+  const server = await startServer(context);
+  provider.sendEventsTo(server.url);
 
   return {
-    url,
-    app,
+    ...server,
     context,
     provider,
     environment,
     async stop() {
       await provider.stop();
-      await app.close();
+      await server.app.close();
       await context.close();
     },
   };

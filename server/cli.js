@@ -1,69 +1,45 @@
 #!/usr/bin/env node
-import { readFile } from 'node:fs/promises';
-import closeWithGrace from 'close-with-grace';
 import { program } from 'commander';
-import { createContext } from './src/context.js';
-import { migrate } from './src/database/migrate.js';
-import { applyEntries } from './src/directory/apply-entries.js';
-import { startServer } from './src/server.js';
-import { readSettings } from './src/settings.js';
-import { syncSubscribers } from './src/subscribers/sync.js';
+import { addMigrate } from './src/commands/migrate.js';
+import { addApply } from './src/commands/providers-apply.js';
+import { addCheck } from './src/commands/providers-check.js';
+import { addList } from './src/commands/providers-list.js';
+import { addServe } from './src/commands/serve.js';
+import { addSync } from './src/commands/subscribers-sync.js';
+import { causeOf } from './src/refusal.js';
+import { SETTINGS_HELP } from './src/settings.js';
 
-const openContext = () =>
-  createContext({ settings: readSettings(process.env) });
+const EXIT = { done: 0, failed: 1, misused: 2 };
 
-async function withContext(work) {
-  const context = openContext();
-  await work(context).finally(context.close);
-}
-
-program.name('node server/cli.js').description("Runs Lampejo's server.");
+const printError = text => console.error(text.trim().replace(/\s*\n\s*/g, ' '));
 
 program
-  .command('migrate')
-  .description('bring the database up to date')
-  .action(async () => {
-    const applied = await migrate(readSettings(process.env).DATABASE_URL);
-    console.log(
-      `The database is up to date. Migrations applied: ${applied.length}.`,
-    );
-  });
+  .name('node server/cli.js')
+  .description("Runs Lampejo's server.")
+  .configureOutput({ outputError: printError })
+  .exitOverride(({ exitCode }) =>
+    process.exit(exitCode === 0 ? EXIT.done : EXIT.misused),
+  )
+  .addHelpText(
+    'after',
+    `\nSettings, from the environment:\n${SETTINGS_HELP}\n\nExit codes: 0 done, 1 failed, 2 wrong usage.`,
+  );
 
-program
-  .command('serve')
-  .description('run the API and the jobs')
-  .action(async () => {
-    const context = openContext();
-    const { app } = await startServer(context);
-    closeWithGrace(() => app.close().then(context.close));
-  });
-
-program
+addMigrate(program);
+addServe(program);
+const providers = program
   .command('providers')
-  .description('manage the provider directory')
-  .command('apply <file>')
-  .description('add or update entries from a JSON array, all or none')
-  .action(file =>
-    withContext(async context => {
-      const entries = JSON.parse(await readFile(file, 'utf8'));
-      await applyEntries(context, entries);
-      console.log(`Providers applied: ${entries.length}.`);
-    }),
-  );
+  .description('apply, list or check the provider directory');
+addApply(providers);
+addList(providers);
+addCheck(providers);
+addSync(
+  program.command('subscribers').description('sync the subscriber index'),
+);
 
-program
-  .command('subscribers')
-  .description('manage the subscriber index')
-  .command('sync <id>')
-  .description("rebuild a provider's index")
-  .action(providerId =>
-    withContext(async context => {
-      await context.directory.load();
-      const { indexed } = await syncSubscribers(context, providerId);
-      console.log(`Subscribers indexed: ${indexed}.`);
-    }),
-  );
-
-await program
-  .parseAsync()
-  .catch(error => program.error(`error: ${error.message}`));
+try {
+  await program.parseAsync();
+} catch (error) {
+  printError(`error: ${causeOf(error)}`);
+  process.exitCode = EXIT.failed;
+}

@@ -19,7 +19,7 @@ export async function startStandIn({ clock, port = 0 }) {
       .flatMap(Object.entries)
       .map(([name, act]) => [name, input => act(world, input)]),
   );
-  const calls = [];
+  const callCounts = new Map();
 
   const app = Fastify({ forceCloseConnections: true });
   app.post(
@@ -33,7 +33,8 @@ export async function startStandIn({ clock, port = 0 }) {
     async platform => {
       platform.addHook('onRequest', async (request, reply) => {
         const provider = world.provider(request.params);
-        calls.push(`${request.method} ${request.url}`);
+        const call = `${request.method} ${request.url}`;
+        callCounts.set(call, (callCounts.get(call) ?? 0) + 1);
         if (request.headers.authorization !== `Bearer ${provider.apiToken}`) {
           throw refusal(401, 'bad_token');
         }
@@ -53,7 +54,10 @@ export async function startStandIn({ clock, port = 0 }) {
     world,
     directory: directoryFor(url),
     /** How many calls to the provider API had this text in "METHOD url". */
-    countCalls: part => calls.filter(call => call.includes(part)).length,
+    countCalls: part =>
+      [...callCounts]
+        .filter(([call]) => call.includes(part))
+        .reduce((total, [, count]) => total + count, 0),
     sendEventsTo: serverUrl => (world.eventsUrl = serverUrl),
     stop: () => app.close(),
   };

@@ -7,15 +7,49 @@ const listed = ({ subscriberId, document, contractIds }) => ({
   contractIds,
 });
 
+function withCheckDigit(digits) {
+  const sum = [...digits].reduce(
+    (total, digit, index) => total + digit * (digits.length + 1 - index),
+    0,
+  );
+  return digits + (((sum * 10) % 11) % 10);
+}
+
+/** The subscriber at this place in a crowd, who exists only in the list. */
+export const crowdMember = place => ({
+  subscriberId: `crowd-${place}`,
+  document: withCheckDigit(withCheckDigit(String(600_000_000 + place))),
+  contractIds: [`crowd-contract-${place}`],
+});
+
+/** The enrolled subscribers and then the crowd, made a page at a time so that a million take no memory. */
+function everyone(provider) {
+  const enrolled = [...provider.subscribers.values()];
+  const length = enrolled.length + (provider.crowd?.count ?? 0);
+  const at = index =>
+    index < enrolled.length
+      ? listed(enrolled[index])
+      : crowdMember(index - enrolled.length);
+  return {
+    length,
+    slice: (start, end) =>
+      Array.from({ length: Math.min(end, length) - start }, (row, offset) =>
+        at(start + offset),
+      ),
+  };
+}
+
 export const subscribers = {
   routes(app, world) {
-    app.get('/subscribers', ({ params, query }) =>
-      pageOf(
+    app.get('/subscribers', ({ params, query }) => {
+      const provider = world.provider(params);
+      return pageOf(
         'subscribers',
-        [...world.provider(params).subscribers.values()].map(listed),
+        everyone(provider),
         query,
-      ),
-    );
+        provider.crowd?.pageSize,
+      );
+    });
 
     app.post(
       '/subscribers/:subscriberId/verify-password',
@@ -28,6 +62,11 @@ export const subscribers = {
   },
 
   actions: {
+    /** Pads a provider's list with `count` more subscribers, in pages of `pageSize`. */
+    setCrowd(world, { count, pageSize = 1000, ...ids }) {
+      world.provider(ids).crowd = { count, pageSize };
+    },
+
     /** Reports a password change, which expires the holder's tokens. Without `password`, it stays the same. */
     async changePassword(world, { password, ...ids }) {
       const holder = world.holderOf(ids);

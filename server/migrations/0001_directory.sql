@@ -18,8 +18,8 @@ CREATE TABLE providers (
 CREATE TABLE subscriber_index (
   provider_id text NOT NULL REFERENCES providers,
   subscriber_id text NOT NULL,
-  -- A removed subscriber keeps a row with no hash and no contracts, so that an
-  -- older event cannot bring it back.
+  -- A removed subscriber keeps a row with no hash and no contracts until the next
+  -- sync, so that an older event cannot bring it back.
   doc_hash bytea,
   -- A number that lost its leading zeros can be both a CPF and a CNPJ.
   other_doc_hash bytea,
@@ -27,6 +27,8 @@ CREATE TABLE subscriber_index (
   salt text NOT NULL,
   contract_ids text[] NOT NULL,
   changed_at timestamptz NOT NULL,
+  -- Lets a sign-in notice a change that was reported while it was under way.
+  password_changed_at timestamptz,
   PRIMARY KEY (provider_id, subscriber_id)
 );
 CREATE INDEX ON subscriber_index (doc_hash);

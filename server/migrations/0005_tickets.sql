@@ -31,7 +31,7 @@ CREATE TABLE ticket_messages (
 );
 CREATE INDEX ON ticket_messages (ticket_id, sent_at, sequence);
 CREATE INDEX ON ticket_messages (idempotency_key) WHERE idempotency_key IS NOT NULL;
-CREATE INDEX ON ticket_messages (ticket_id) WHERE delivery = 'pending';
+CREATE INDEX ON ticket_messages (ticket_id) WHERE delivery <> 'delivered';
 
 CREATE TABLE attachments (
   attachment_id text PRIMARY KEY DEFAULT gen_random_uuid(),

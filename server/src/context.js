@@ -4,6 +4,7 @@ import { createListener } from './database/listener.js';
 import { createDirectory } from './directory/directory.js';
 import { createJobs } from './jobs/jobs.js';
 import { createLog } from './log.js';
+import { createMetrics } from './metrics/metrics.js';
 import { createSecrets } from './secrets.js';
 
 const systemClock = { now: () => new Date() };
@@ -18,6 +19,7 @@ export function createContext({
     settings,
     clock,
     log,
+    metrics: createMetrics(),
     secrets: createSecrets(settings),
     db: connectDatabase(settings.DATABASE_URL, log),
     listener: createListener(settings.DATABASE_URL, log),

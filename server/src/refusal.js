@@ -25,6 +25,7 @@ export const REFUSALS = {
     'The provider has no valid PIX code for this invoice.',
   ],
   router_unreachable: [502, 'The equipment did not respond.'],
+  unavailable: [503, 'The server cannot reach its database.'],
 };
 
 /** An answer other than success. `details` are sent along with the code. */
@@ -34,4 +35,10 @@ export class Refusal extends Error {
     super(message ?? usualMessage, { cause });
     Object.assign(this, { code, statusCode, details });
   }
+}
+
+/** What went wrong, for an operator. A connection that failed on every address has only a code. */
+export function causeOf(error) {
+  const { message, code } = (error instanceof Refusal && error.cause) || error;
+  return message || code;
 }

@@ -10,14 +10,19 @@ export const count = {
 };
 export const binary = { type: 'string', format: 'binary' };
 export const day = { type: 'string', format: 'date' };
-export const instant = { type: 'string', format: 'date-time' };
+export const instant = {
+  type: 'string',
+  format: 'date-time',
+  canonicalTime: true,
+};
 
-// Ids travel in paths and into PostgreSQL: no control characters, and not "." or "..".
+// Ids travel in paths and into PostgreSQL: no control characters or lone
+// surrogates, and not "." or "..".
 export const id = {
   type: 'string',
   minLength: 1,
   maxLength: 200,
-  pattern: '^(?!\\.\\.?$)[^\\u0000-\\u001f]*$',
+  pattern: '^(?!\\.\\.?$)[^\\u0000-\\u001f\\ud800-\\udfff]*$',
 };
 
 export const oneOf = values => ({ type: 'string', enum: values });
@@ -35,6 +40,9 @@ export const record = properties => ({
   properties,
 });
 
+/** Takes no other property, so that a misspelt one is noticed. */
+export const closed = schema => ({ ...schema, additionalProperties: false });
+
 export const noContent = { type: 'null', description: 'Done' };
 
 export const pdfFile = {
@@ -42,4 +50,9 @@ export const pdfFile = {
   content: {
     'application/pdf': { schema: binary },
   },
+};
+
+export const anyFile = {
+  description: 'The file',
+  content: { '*/*': { schema: binary } },
 };

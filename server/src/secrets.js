@@ -19,6 +19,21 @@ export function createSecrets({ DOCUMENT_SALT, SECRET_KEY }) {
     hkdfSync('sha256', SECRET_KEY, '', 'lampejo:directory', 32),
   );
 
+  function decrypt(sealed) {
+    const decipher = createDecipheriv(
+      CIPHER,
+      key,
+      sealed.subarray(0, NONCE_BYTES),
+    );
+    decipher.setAuthTag(sealed.subarray(-TAG_BYTES));
+    const plain = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
+    try {
+      return Buffer.concat([plain, decipher.final()]).toString();
+    } catch {
+      return null;
+    }
+  }
+
   return {
     saltFingerprint: hash('sha256', `fingerprint:${DOCUMENT_SALT}`).slice(
       0,
@@ -39,22 +54,16 @@ export function createSecrets({ DOCUMENT_SALT, SECRET_KEY }) {
       ]);
     },
 
+    opens: sealed => decrypt(sealed) !== null,
+
     unseal(sealed) {
-      const decipher = createDecipheriv(
-        CIPHER,
-        key,
-        sealed.subarray(0, NONCE_BYTES),
-      );
-      decipher.setAuthTag(sealed.subarray(-TAG_BYTES));
-      const plain = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
-      try {
-        return Buffer.concat([plain, decipher.final()]).toString();
-      } catch (cause) {
+      const plain = decrypt(sealed);
+      if (plain === null) {
         throw new Error(
-          "SECRET_KEY is not the key that the providers' secrets were stored with.",
-          { cause },
+          'SECRET_KEY is not the key that the directory was stored with. If that key is lost, run "providers apply" with every entry.',
         );
       }
+      return plain;
     },
   };
 }

@@ -1,7 +1,7 @@
 import { contractAnswer } from '../contracts/contract.js';
 import { docHash } from '../directory/schemas.js';
 import { flag, id, listOf, noContent, record, text } from '../schema.js';
-import { applyPasswordChange } from './passwords.js';
+import { applyPasswordChange } from './reported-changes.js';
 import { revokeSession } from './sessions.js';
 import { signIn } from './sign-in.js';
 
@@ -26,6 +26,14 @@ async function publicRoutes(app, { context }) {
       onRequest: app.limitByAddress,
       schema: {
         summary: "Opens the document's contracts at one provider",
+        refusals: [
+          'wrong_password',
+          'session_revoked',
+          'not_found',
+          'locked',
+          'rate_limited',
+          'provider_unavailable',
+        ],
         body: credentials,
         response: {
           200: record({
@@ -60,6 +68,7 @@ export const auth = {
   routes,
   events: {
     'password.changed': {
+      summary: "A subscriber's portal password changed",
       data: record({ subscriberId: id }),
       apply: applyPasswordChange,
     },

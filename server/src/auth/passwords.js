@@ -65,23 +65,3 @@ export async function judgePassword(
   }
   return answer || account ? 'refused' : 'unjudged';
 }
-
-/** Ends what the old password opened. What was opened after the change stays. */
-export async function applyPasswordChange(
-  context,
-  tx,
-  { providerId, timestamp, data },
-) {
-  await tx.query(
-    `WITH account AS (
-       UPDATE accounts
-       SET password_hash = CASE WHEN password_verified_at > $3 THEN password_hash END
-       WHERE provider_id = $1 AND subscriber_id = $2 AND deletion_requested_at IS NULL
-       RETURNING account_id, password_hash IS NULL AS hash_dropped)
-     UPDATE sessions SET expires_at = least(expires_at, $3, $4), renewable = false
-     FROM account JOIN contract_links link USING (account_id)
-     WHERE sessions.link_id = link.link_id
-       AND (created_at <= $3 OR (hash_dropped AND NOT renewable))`,
-    [providerId, data.subscriberId, timestamp, context.clock.now()],
-  );
-}

@@ -1,5 +1,4 @@
 import { contractCopy, describeContract } from '../contracts/contract.js';
-import { revokeLostContracts } from '../contracts/links.js';
 import { Refusal } from '../refusal.js';
 import { findSubscribers } from '../subscribers/subscriber-index.js';
 import { linkContracts } from './accounts.js';
@@ -10,6 +9,7 @@ import {
   withdrawAttempt,
 } from './lockout.js';
 import { hashPassword, judgePassword } from './passwords.js';
+import { applyChangesSince } from './reported-changes.js';
 import { findSessions, openSession } from './sessions.js';
 
 /** Who is signing in, and where. An expired token stands in for the document. */
@@ -112,8 +112,7 @@ export async function signIn(context, { password, deviceId, ...identity }) {
         ),
       )),
     );
-    // A contract may have left the subscriber while the provider was answering.
-    await revokeLostContracts(context.db, { ...subscriber, now });
+    await applyChangesSince(context, subscriber, now);
   }
 
   const contracts = opened.filter(Boolean);

@@ -12,7 +12,13 @@ const status = record({
 async function routes(app, { context }) {
   app.get(
     '/connection',
-    { schema: { summary: "The line's state now", response: { 200: status } } },
+    {
+      schema: {
+        summary: "The line's state now",
+        refusals: ['provider_unavailable'],
+        response: { 200: status },
+      },
+    },
     ({ session }) => readLine(context, session),
   );
 }
@@ -36,6 +42,7 @@ export const connection = {
   jobs: [confirmFlip],
   events: {
     'connection.changed': {
+      summary: 'A line went down or came back',
       data: record({ contractId: id, online: flag }),
       apply: applyChange,
     },

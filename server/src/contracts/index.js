@@ -11,7 +11,13 @@ async function routes(app, { context }) {
 
   app.get(
     '/contract',
-    { schema: { summary: 'The contract and its provider', response } },
+    {
+      schema: {
+        summary: 'The contract and its provider',
+        refusals: ['provider_unavailable'],
+        response,
+      },
+    },
     async ({ session }) =>
       describeContract(
         context,
@@ -25,6 +31,7 @@ async function routes(app, { context }) {
     {
       schema: {
         summary: 'Restores service for a few days ahead of payment',
+        refusals: ['unlock_unavailable', 'provider_unavailable'],
         response,
       },
     },

@@ -14,6 +14,7 @@ export function refreshOnEvent(resource) {
   };
 
   const event = {
+    summary: `Asks for a fresh reading of the ${resource.name}`,
     data: record({ contractId: id }),
     async apply({ jobs }, tx, { providerId, data }) {
       for (const { linkId } of await linksOfContract(
@@ -21,7 +22,12 @@ export function refreshOnEvent(resource) {
         providerId,
         data.contractId,
       )) {
-        await jobs.enqueue(tx, job, { linkId });
+        await jobs.enqueue(
+          tx,
+          job,
+          { linkId },
+          { priority: jobs.priorityFor(providerId) },
+        );
       }
     },
   };

@@ -10,7 +10,7 @@ const TOUCH_EVERY_MS = 60_000;
  * and each method gives `{value, fetchedAt, stale}`.
  */
 export function createStoredCopies(context) {
-  const { db, clock } = context;
+  const { db, clock, metrics } = context;
   const inFlight = new Map();
 
   /** The stored copy alone, or undefined. */
@@ -51,6 +51,10 @@ export function createStoredCopies(context) {
       if (!copy) {
         throw error;
       }
+      metrics.staleAnswers.inc({
+        provider: link.providerId,
+        resource: resource.name,
+      });
       return copy;
     }
   }

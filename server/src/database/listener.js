@@ -1,19 +1,23 @@
 import pg from 'pg';
+import { connectionOptions } from './connect.js';
 
 const RECONNECT_MS = 500;
+const REDELIVER_MS = 2000;
 
 /**
  * One connection for every LISTEN of this process. A handler gets each payload,
- * and is called with none after a reconnection, when some may have been missed.
+ * and is called with none when some may have been missed: after a reconnection,
+ * or after it failed.
  */
 export function createListener(connectionString, log) {
   const handlers = new Map();
+  const redeliveries = new Map();
   let connection;
   let retry;
   let closed = false;
 
   async function connect() {
-    const client = new pg.Client({ connectionString, keepAlive: true });
+    const client = new pg.Client(connectionOptions(connectionString));
     client.on('error', err => log.warn({ err }, 'listening connection lost'));
     client.on('notification', ({ channel, payload }) =>
       deliver(channel, payload),
@@ -34,6 +38,10 @@ export function createListener(connectionString, log) {
       await handlers.get(channel)(payload);
     } catch (err) {
       log.warn({ err, channel }, 'notification not handled');
+      clearTimeout(redeliveries.get(channel));
+      if (!closed) {
+        redeliveries.set(channel, setTimeout(deliver, REDELIVER_MS, channel));
+      }
     }
   }
 
@@ -58,7 +66,7 @@ export function createListener(connectionString, log) {
 
     async close() {
       closed = true;
-      clearTimeout(retry);
+      [retry, ...redeliveries.values()].forEach(clearTimeout);
       await connection?.then(
         client => client.end(),
         () => {},

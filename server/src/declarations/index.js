@@ -26,6 +26,7 @@ async function routes(app, { context }) {
     {
       schema: {
         summary: 'Declarations of service unavailability, newest first',
+        refusals: ['provider_unavailable'],
         response: { 200: declarationList },
       },
     },
@@ -43,6 +44,7 @@ async function routes(app, { context }) {
     {
       schema: {
         summary: 'A declaration as a PDF',
+        refusals: ['not_found', 'provider_unavailable'],
         params: record({ declarationId: id }),
         response: { 200: pdfFile },
       },

@@ -3,7 +3,8 @@ import { connectPlatform } from '../provider/platform.js';
 export const DIRECTORY_CHANNEL = 'directory_changed';
 
 /** The providers, held in memory, each with a `platform` to call. */
-export function createDirectory({ db, listener, secrets, log }) {
+export function createDirectory(context) {
+  const { db, listener, secrets } = context;
   let entries = new Map();
   let loading = Promise.resolve();
 
@@ -17,8 +18,7 @@ export function createDirectory({ db, listener, secrets, log }) {
     if (known?.apiBase === entry.apiBase && known.apiToken === entry.apiToken) {
       return { ...entry, platform: known.platform };
     }
-    known?.platform.retire();
-    return { ...entry, platform: connectPlatform(entry, log) };
+    return { ...entry, platform: connectPlatform(entry, context) };
   }
 
   async function readEntries() {
@@ -29,7 +29,13 @@ export function createDirectory({ db, listener, secrets, log }) {
          sealed_api_token AS "sealedApiToken", sealed_webhook_secret AS "sealedWebhookSecret"
        FROM providers`,
     );
+    const before = entries;
     entries = new Map(rows.map(row => [row.providerId, toEntry(row)]));
+    for (const { providerId, platform } of before.values()) {
+      if (entries.get(providerId)?.platform !== platform) {
+        platform.retire();
+      }
+    }
   }
 
   // One at a time, so that an older reading never lands last.

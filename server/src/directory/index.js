@@ -9,6 +9,7 @@ async function publicRoutes(app, { context }) {
       onRequest: app.limitByAddress,
       schema: {
         summary: 'The providers that know a document',
+        refusals: ['rate_limited'],
         body: record({ docHash }),
         response: { 200: record({ providers: listOf(publicProvider) }) },
       },

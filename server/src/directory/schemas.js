@@ -1,4 +1,4 @@
-import { flag, id, optional, record, text } from '../schema.js';
+import { closed, flag, id, optional, record, text } from '../schema.js';
 
 export const docHash = { type: 'string', pattern: '^[0-9a-fA-F]{64}$' };
 
@@ -13,10 +13,13 @@ export const publicProvider = record({
   speedTest: record({ name: text, downloadUrl: text, uploadUrl: text }),
 });
 
-export const directoryEntry = record({
-  ...publicProvider.properties,
-  apiBase: text,
-  apiToken: text,
-  webhookSecret: { type: 'string', pattern: '^whsec_[A-Za-z0-9+/]+=*$' },
-  enabled: optional(flag),
-});
+export const directoryEntry = closed(
+  record({
+    ...publicProvider.properties,
+    speedTest: closed(publicProvider.properties.speedTest),
+    apiBase: text,
+    apiToken: text,
+    webhookSecret: text,
+    enabled: optional(flag),
+  }),
+);

@@ -20,9 +20,9 @@ function openSigned(provider, payload, headers) {
 }
 
 /**
- * Takes providers' signed events. Each entry of `events` has the schema of its
- * `data`, and `apply(context, tx, {providerId, timestamp, data})`, which runs in
- * the transaction that the 204 acknowledges. Events come twice and out of order.
+ * Takes providers' signed events. Each entry of `events` has a `summary`, the schema
+ * of its `data`, and `apply(context, tx, {providerId, timestamp, data})`, which runs
+ * in the transaction that the 204 acknowledges. Events come twice and out of order.
  */
 export async function eventRoutes(app, { context, events }) {
   // The signature covers the exact text, so it is checked in place of the usual parsing.
@@ -45,6 +45,8 @@ export async function eventRoutes(app, { context, events }) {
     {
       schema: {
         summary: 'Reports a change, signed by the Standard Webhooks scheme',
+        refusals: ['bad_signature', 'not_found'],
+        security: [{ signature: [] }],
         params: record({ providerId: id }),
         body: record({
           type: oneOf(Object.keys(events)),

@@ -1,3 +1,4 @@
+import { Refusal } from '../refusal.js';
 import { oneOf, record } from '../schema.js';
 
 export async function healthRoutes(app, { context }) {
@@ -6,11 +7,14 @@ export async function healthRoutes(app, { context }) {
     {
       schema: {
         summary: 'Whether this process can serve',
+        refusals: ['unavailable'],
         response: { 200: record({ status: oneOf(['ok']) }) },
       },
     },
     async () => {
-      await context.db.query('SELECT 1');
+      await context.db.query('SELECT 1').catch(cause => {
+        throw new Refusal('unavailable', { cause });
+      });
       return { status: 'ok' };
     },
   );

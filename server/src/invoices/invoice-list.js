@@ -1,19 +1,16 @@
 import { isUnpaid } from '@lampejo/domain/invoices';
-import { invoiceExtras, listInvoices } from '../provider/calls/invoices.js';
-import { readList } from '../provider/pages.js';
-import { ajv } from '../validation.js';
+import { listInvoices } from '../provider/calls/invoices.js';
+import { extraFaults, readList } from '../provider/pages.js';
 import { checkedBoleto, checkedPix } from './checked-codes.js';
 import { announceInvoiceChanges } from './invoice-notices.js';
 
-const isReadable = (row, name) =>
-  ajv.validate(invoiceExtras[name], row[name] ?? null);
-
 function toInvoice(context, link, row) {
-  const extra = name => (isReadable(row, name) ? (row[name] ?? null) : null);
+  const unreadable = extraFaults(listInvoices, row);
+  const extra = name => (unreadable[name] ? null : (row[name] ?? null));
   const payable = isUnpaid(row);
   // A code whose expiry cannot be read may have expired.
   const pixCode =
-    payable && isReadable(row, 'pixExpiresAt')
+    payable && !unreadable.pixExpiresAt
       ? checkedPix(context, link, row, extra('pixCode'))
       : null;
 

@@ -33,6 +33,7 @@ export async function routes(app, { context }) {
     {
       schema: {
         summary: "The contract's invoices",
+        refusals: ['provider_unavailable'],
         response: { 200: invoiceList },
       },
     },
@@ -55,6 +56,12 @@ export async function routes(app, { context }) {
     {
       schema: {
         summary: 'A PIX code that pays the invoice now',
+        refusals: [
+          'not_found',
+          'not_payable',
+          'pix_unavailable',
+          'provider_unavailable',
+        ],
         params,
         response: { 200: record({ ...pixCharge, pixCode: text }) },
       },
@@ -67,6 +74,7 @@ export async function routes(app, { context }) {
     {
       schema: {
         summary: "The invoice's payment slip",
+        refusals: ['not_found', 'provider_unavailable'],
         params,
         response: { 200: pdfFile },
       },

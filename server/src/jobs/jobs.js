@@ -1,4 +1,5 @@
 import PgBoss from 'pg-boss';
+import { createFairPriority } from './fair-priority.js';
 import { createWorker } from './worker.js';
 
 const POLL_MS = 1000;
@@ -10,9 +11,10 @@ const USUAL_OPTIONS = {
 };
 
 /**
- * Background work on pg-boss. A job is `{name, run(context, data)}`, with
+ * Background work on pg-boss. A job is `{name, run(context, data, signal)}`, with
  * pg-boss `options`, a `concurrency` and a `cron` schedule if it needs them.
- * A crash can make a job run twice, so `run` must be safe to repeat.
+ * A crash can make a job run twice, so `run` must be safe to repeat. A long one
+ * heeds the `signal`, which says that the process is stopping.
  */
 export function createJobs(context) {
   const { db, log } = context;
@@ -45,6 +47,8 @@ export function createJobs(context) {
       }
       tx.afterCommit(() => workers.get(job.name)?.wake());
     },
+
+    priorityFor: createFairPriority(context.clock),
 
     async start(jobs) {
       await boss.start();

@@ -7,13 +7,13 @@ const USUAL_CONCURRENCY = 20;
 export function createWorker(context, boss, job) {
   const { name, concurrency = USUAL_CONCURRENCY } = job;
   const running = new Set();
+  const stopping = new AbortController();
   let fetching;
   let wanted = false;
-  let stopped = false;
 
   async function attempt({ id, data }) {
     try {
-      await job.run(context, data);
+      await job.run(context, data, stopping.signal);
       await boss.deleteJob(name, id);
     } catch (err) {
       context.log.warn({ err, job: name }, 'job failed');
@@ -23,7 +23,7 @@ export function createWorker(context, boss, job) {
   }
 
   async function fillSlots() {
-    while (wanted && !stopped && running.size < concurrency) {
+    while (wanted && !stopping.signal.aborted && running.size < concurrency) {
       wanted = false;
       for (const item of await boss.fetch(name, {
         batchSize: concurrency - running.size,
@@ -47,7 +47,7 @@ export function createWorker(context, boss, job) {
   return {
     wake,
     isBusy,
-    stop: () => (stopped = true),
+    stop: () => stopping.abort(new Error('the server is stopping')),
     async idle() {
       while (isBusy()) {
         await Promise.all([fetching, ...running]);

@@ -15,6 +15,11 @@ const CHECK_PATIENCE_MS = 5000;
 
 // Answers are cut to this schema, so a password that the provider echoes goes no further.
 const response = { 200: record({ ...wifiConfig.properties, contractId: id }) };
+const refusals = [
+  'not_supported',
+  'router_unreachable',
+  'provider_unavailable',
+];
 const device = record({
   ...listDevices.row.properties,
   band: oneOf(['2.4', '5', 'wired']),
@@ -39,7 +44,7 @@ async function routes(app, { context }) {
 
   app.get(
     '/wifi',
-    { schema: { summary: "The router's settings", response } },
+    { schema: { summary: "The router's settings", refusals, response } },
     ({ session }) => callRouter(session, getWifi),
   );
 
@@ -48,6 +53,7 @@ async function routes(app, { context }) {
     {
       schema: {
         summary: "Changes the given fields of the router's settings",
+        refusals,
         body: wifiChange,
         response,
       },
@@ -73,6 +79,7 @@ async function routes(app, { context }) {
     {
       schema: {
         summary: 'The devices connected to the router',
+        refusals,
         response: {
           200: record({ devices: listOf(device), incomplete: flag }),
         },

@@ -1,6 +1,12 @@
 import { isWholePdf } from '@lampejo/domain/pdf';
 import { Refusal } from '../refusal.js';
-import { ajv, describeFaults } from '../validation.js';
+import { firstFault } from '../validation.js';
+
+const USUAL_MAX_BYTES = 8 * 1024 * 1024;
+const STATUS_HINTS = {
+  401: ', so the apiToken was rejected',
+  403: ", so the apiToken or this server's address is not allowed",
+};
 
 /** The platform is up, but this answer is not what the provider API promises. */
 export class UnusableAnswer extends Error {}
@@ -31,44 +37,62 @@ function parseJson(bytes) {
 
 function failure({ refusals = {} }, statusCode, bytes) {
   const code = parseJson(bytes)?.code;
-  const refusal = [code, statusCode].find(key => Object.hasOwn(refusals, key));
+  const refusal = [code, String(statusCode)].find(key =>
+    Object.keys(refusals).includes(key),
+  );
   if (refusal) {
     return new Refusal(refusals[refusal]);
   }
-  const message = `the answer has status ${statusCode}`;
+  const message = `the answer has status ${statusCode}${STATUS_HINTS[statusCode] ?? ''}`;
   return statusCode >= 500 || statusCode === 429
     ? new Error(message)
     : new UnusableAnswer(message);
 }
 
+// The answers that have no schema: what each should be, and how to tell.
+const PLAIN_ANSWERS = {
+  pdf: ['a PDF', isWholePdf],
+  bytes: ['a file', (bytes, isPage) => !isPage],
+  none: [
+    'an acknowledgement',
+    bytes => bytes.length === 0 || parseJson(bytes) !== undefined,
+  ],
+};
+
+const wrongKind = (expected, isPage) =>
+  new UnusableAnswer(
+    `the answer is ${isPage ? 'an HTML page, ' : ''}not ${expected}`,
+  );
+
 /**
- * The value in an answer, by the call's `answer`: a JSON Schema, 'pdf', 'bytes' or
+ * The value in a response, by the call's `answer`: a JSON Schema, 'pdf', 'bytes' or
  * 'none'. `refusals` maps the provider's error code or status to one of ours.
  */
-export function readAnswer(call, statusCode, bytes) {
+export async function readAnswer(call, { statusCode, headers, body }) {
+  const bytes = await readBytes(body, call.maxBytes ?? USUAL_MAX_BYTES);
   if (statusCode >= 300) {
     throw failure(call, statusCode, bytes);
   }
-  if (
-    call.answer === 'none' &&
-    bytes.length > 0 &&
-    parseJson(bytes) === undefined
-  ) {
-    throw new UnusableAnswer('the answer is a page, not an acknowledgement');
-  }
-  if (call.answer === 'pdf' && !isWholePdf(bytes)) {
-    throw new UnusableAnswer('the answer is not a PDF');
-  }
+  // PHP labels everything as HTML unless told otherwise, so the label alone proves nothing.
+  const isPage =
+    /^text\/html/i.test(headers['content-type']) &&
+    /^\s*</.test(bytes.toString('utf8', 0, 256));
+
   if (typeof call.answer === 'string') {
+    const [expected, isExpected] = PLAIN_ANSWERS[call.answer];
+    if (!isExpected(bytes, isPage)) {
+      throw wrongKind(expected, isPage);
+    }
     return bytes;
   }
 
   const value = parseJson(bytes);
   if (value === undefined) {
-    throw new UnusableAnswer('the answer is not JSON');
+    throw wrongKind('JSON', isPage);
   }
-  if (!ajv.validate(call.answer, value)) {
-    throw new UnusableAnswer(describeFaults(ajv.errors, 'the answer'));
+  const fault = firstFault(call.answer, value, 'the answer');
+  if (fault) {
+    throw new UnusableAnswer(fault);
   }
   return value;
 }

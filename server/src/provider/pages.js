@@ -1,6 +1,5 @@
-import { Refusal } from '../refusal.js';
 import { listOf, optional, record, text } from '../schema.js';
-import { ajv } from '../validation.js';
+import { firstFault } from '../validation.js';
 
 const MAX_PAGES = 200;
 const MAX_ROWS = 5000;
@@ -10,21 +9,38 @@ const PATIENCE_MS = 10_000;
  * Describes a call that answers `{[list]: [row], nextCursor}`. Rows are checked
  * one by one, so that an unreadable row never hides the others.
  */
-export const listCall = ({ list, ...call }) => ({
+export const listCall = ({ list, rowExtras = {}, ...call }) => ({
   ...call,
   list,
   method: 'GET',
   answer: record({ [list]: listOf({}), nextCursor: optional(text) }),
+  extras: record(rowExtras),
+  eachExtra: Object.entries(rowExtras).map(([name, schema]) => [
+    name,
+    record({ [name]: schema }),
+  ]),
 });
 
-const tooLong = () =>
-  new Refusal('provider_unavailable', {
-    cause: new Error(`the list is over ${MAX_PAGES} pages or ${MAX_ROWS} rows`),
-  });
+/** Why a row cannot be read, or null. */
+export const rowFault = (call, row) => firstFault(call.row, row, 'the row');
 
-/** Every page of one contract's list, within one deadline: `{rows, incomplete}`. */
-export async function readList(platform, call, params) {
-  const deadline = performance.now() + PATIENCE_MS;
+/** What is wrong with the extras of a readable row, by name. */
+export function extraFaults(call, row) {
+  const suspects = firstFault(call.extras, row) ? call.eachExtra : [];
+  return Object.fromEntries(
+    suspects
+      .map(([name, schema]) => [name, firstFault(schema, row)])
+      .filter(([, fault]) => fault),
+  );
+}
+
+/** The rows on every page of one contract's list, as sent, within one deadline. */
+export async function readPages(
+  platform,
+  call,
+  { params, patienceMs = PATIENCE_MS },
+) {
+  const deadline = performance.now() + patienceMs;
   let sent = [];
   let cursor;
   let pages = 0;
@@ -37,10 +53,18 @@ export async function readList(platform, call, params) {
     sent = sent.concat(page[call.list]);
     cursor = page.nextCursor;
     if (++pages > MAX_PAGES || sent.length > MAX_ROWS) {
-      throw tooLong();
+      throw platform.failure(
+        call,
+        new Error(`the list is over ${MAX_PAGES} pages or ${MAX_ROWS} rows`),
+      );
     }
   } while (cursor);
+  return sent;
+}
 
-  const rows = sent.filter(row => ajv.validate(call.row, row));
+/** One contract's list: `{rows, incomplete}`. */
+export async function readList(platform, call, params) {
+  const sent = await readPages(platform, call, { params });
+  const rows = sent.filter(row => !rowFault(call, row));
   return { rows, incomplete: rows.length < sent.length };
 }

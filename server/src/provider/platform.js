@@ -1,4 +1,5 @@
 import {
+  BrokenCircuitError,
   bulkhead,
   circuitBreaker,
   CircuitState,
@@ -6,25 +7,46 @@ import {
   handleWhen,
 } from 'cockatiel';
 import { Pool } from 'undici';
-import { Refusal } from '../refusal.js';
-import { readAnswer, readBytes, UnusableAnswer } from './answer.js';
+import { causeOf, Refusal } from '../refusal.js';
+import { readAnswer, UnusableAnswer } from './answer.js';
 import { buildRequest } from './request.js';
 
 const MAX_CONCURRENT = 64;
+const MAX_ROUTER_CALLS = 32;
 const MAX_QUEUED = 256;
 const FAULTS_TO_OPEN = 20;
 const REST_MS = 2000;
 const USUAL_PATIENCE_MS = 10_000;
-const USUAL_MAX_BYTES = 8 * 1024 * 1024;
+
+function withinPatience(patienceMs, silence, work) {
+  const controller = new AbortController();
+  return new Promise((resolve, reject) => {
+    // Rejects by itself: a call that is queued or connecting does not heed the signal.
+    const timer = setTimeout(() => {
+      const cause = new Error(`no whole answer within ${patienceMs} ms`);
+      controller.abort(silence ? new Refusal(silence, { cause }) : cause);
+      reject(controller.signal.reason);
+    }, patienceMs);
+    work(controller.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
 
 /**
  * One provider's API, with its own connections, concurrency cap and circuit
  * breaker, so that a sick provider slows no other.
  */
-export function connectPlatform({ providerId, apiBase, apiToken }, log) {
+export function connectPlatform(
+  { providerId, apiBase, apiToken },
+  { log, metrics },
+) {
   const base = new URL(apiBase);
-  const pool = new Pool(base.origin, { connections: MAX_CONCURRENT });
+  const pool = new Pool(base.origin, {
+    connections: MAX_CONCURRENT + MAX_ROUTER_CALLS,
+  });
   const slots = bulkhead(MAX_CONCURRENT, MAX_QUEUED);
+  const routerSlots = bulkhead(MAX_ROUTER_CALLS, MAX_QUEUED);
   const breaker = circuitBreaker(
     // A refusal, or one contract's bad data, says nothing about the platform's health.
     handleWhen(
@@ -35,30 +57,34 @@ export function connectPlatform({ providerId, apiBase, apiToken }, log) {
 
   async function exchange(call, input, signal) {
     signal.throwIfAborted();
-    const { statusCode, body } = await pool.request({
-      ...buildRequest(base, apiToken, call, input),
-      signal,
-    });
-    return readAnswer(
-      call,
-      statusCode,
-      await readBytes(body, call.maxBytes ?? USUAL_MAX_BYTES),
-    );
+    const request = buildRequest(base, apiToken, call, input);
+    return readAnswer(call, await pool.request({ ...request, signal }));
   }
 
-  function withinPatience({ patienceMs = USUAL_PATIENCE_MS, silence }, work) {
-    const controller = new AbortController();
-    return new Promise((resolve, reject) => {
-      // Rejects by itself: a call that is queued or connecting does not heed the signal.
-      const timer = setTimeout(() => {
-        const cause = new Error(`no answer within ${patienceMs} ms`);
-        controller.abort(silence ? new Refusal(silence, { cause }) : cause);
-        reject(controller.signal.reason);
-      }, patienceMs);
-      work(controller.signal)
-        .then(resolve, reject)
-        .finally(() => clearTimeout(timer));
+  function send(call, input) {
+    // While one call tests the provider, the others get their stored copies at once.
+    if (breaker.state === CircuitState.HalfOpen) {
+      throw new BrokenCircuitError();
+    }
+    const patienceMs = input.patienceMs ?? call.patienceMs ?? USUAL_PATIENCE_MS;
+    return withinPatience(patienceMs, call.silence, signal => {
+      const attempt = () => exchange(call, input, signal);
+      // An outage silences many routers at once, and bills must not queue behind them.
+      return call.reachesRouter
+        ? routerSlots.execute(attempt)
+        : slots.execute(() => breaker.execute(attempt));
     });
+  }
+
+  /** Logs why a call failed, and returns the refusal to answer with. */
+  function failure(call, cause) {
+    if (!cause.isBrokenCircuitError) {
+      log.warn(
+        { providerId, call: call.path, cause: causeOf(cause) },
+        'provider call failed',
+      );
+    }
+    return new Refusal('provider_unavailable', { cause });
   }
 
   return {
@@ -68,35 +94,22 @@ export function connectPlatform({ providerId, apiBase, apiToken }, log) {
      * A call's `silence` is the refusal for a timeout that is not the platform's fault.
      */
     async call(call, input = {}) {
-      if (breaker.state === CircuitState.HalfOpen) {
-        throw new Refusal('provider_unavailable', {
-          cause: new Error('the circuit breaker is open'),
-        });
-      }
+      const finish = metrics.providerCallSeconds.startTimer({
+        provider: providerId,
+      });
       try {
-        return await withinPatience(
-          {
-            patienceMs: input.patienceMs ?? call.patienceMs,
-            silence: call.silence,
-          },
-          signal =>
-            slots.execute(() =>
-              breaker.execute(() => exchange(call, input, signal)),
-            ),
-        );
-      } catch (cause) {
-        if (cause instanceof Refusal) {
-          throw cause;
-        }
-        if (!cause.isBrokenCircuitError) {
-          log.warn(
-            { providerId, call: call.path, cause: cause.message },
-            'provider call failed',
-          );
-        }
-        throw new Refusal('provider_unavailable', { cause });
+        const answer = await send(call, input);
+        finish({ outcome: 'ok' });
+        return answer;
+      } catch (error) {
+        const refused = error instanceof Refusal;
+        finish({ outcome: refused ? 'refused' : 'failed' });
+        throw refused ? error : failure(call, error);
       }
     },
+
+    failure,
+    isUp: () => breaker.state === CircuitState.Closed,
 
     /** Lets the calls in flight finish. */
     retire: () => pool.close(),

@@ -4,13 +4,11 @@ import { hashToken } from '../secrets.js';
 import { PUSH_CHANNEL } from './publish.js';
 
 /** Serves long polls. A waiting phone holds a timer and a listener, and no database connection. */
-export async function createFeed({ db, clock, listener }) {
+export function createFeed({ db, clock, listener }) {
   const arrivals = new EventEmitter().setMaxListeners(0);
   const wakeAll = () =>
     arrivals.eventNames().forEach(tokenHash => arrivals.emit(tokenHash));
-  await listener.listen(PUSH_CHANNEL, tokenHash =>
-    tokenHash ? arrivals.emit(tokenHash) : wakeAll(),
-  );
+  let closed = false;
 
   // One statement, so that the cursor and the messages come from one snapshot.
   async function read(tokenHash, after) {
@@ -34,7 +32,16 @@ export async function createFeed({ db, clock, listener }) {
   }
 
   return {
-    wakeAll,
+    open: () =>
+      listener.listen(PUSH_CHANNEL, tokenHash =>
+        tokenHash ? arrivals.emit(tokenHash) : wakeAll(),
+      ),
+
+    /** Answers every poll, now and from now on, so that none holds up a shutdown. */
+    async close() {
+      closed = true;
+      wakeAll();
+    },
 
     /** The messages past the cursor `after`, waiting up to `wait` seconds, or until `response` closes. */
     async poll(pushToken, { after, wait }, response) {
@@ -47,7 +54,7 @@ export async function createFeed({ db, clock, listener }) {
       response.once('close', wake);
       try {
         const page = await read(tokenHash, after);
-        if (page.messages.length > 0 || wait === 0) {
+        if (page.messages.length > 0 || wait === 0 || closed) {
           return page;
         }
         await woken;

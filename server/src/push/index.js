@@ -1,6 +1,7 @@
 import { NOTICE_CATEGORIES } from '@lampejo/domain/notices';
 import { bearerToken } from '../auth/require-session.js';
 import {
+  closed,
   count,
   flag,
   id,
@@ -17,12 +18,11 @@ import { issuePushToken, registerPush } from './installs.js';
 
 const MAX_WAIT_SECONDS = 60;
 
-const categories = {
-  ...record(
+const categories = closed(
+  record(
     Object.fromEntries(NOTICE_CATEGORIES.map(category => [category, flag])),
   ),
-  additionalProperties: false,
-};
+);
 
 const message = record({
   sequence: count,
@@ -46,8 +46,9 @@ const message = record({
 });
 
 async function publicRoutes(app, { context }) {
-  const feed = await createFeed(context);
-  app.addHook('preClose', async () => feed.wakeAll());
+  const feed = createFeed(context);
+  app.addHook('onReady', feed.open);
+  app.addHook('preClose', feed.close);
 
   app.get(
     '/push/messages',
@@ -55,6 +56,7 @@ async function publicRoutes(app, { context }) {
       onRequest: app.limitByToken,
       schema: {
         summary: "An install's messages. The push token is the bearer",
+        security: [{ pushToken: [] }],
         querystring: record({
           after: { ...count, maximum: 2 ** 31 - 1, default: 0 },
           wait: {
@@ -100,6 +102,7 @@ async function routes(app, { context }) {
       schema: {
         summary:
           "Sends this contract's messages to an install. Muted categories arrive silent",
+        refusals: ['not_found'],
         body: record({ deviceId: id, pushToken: id, categories }),
         response: { 204: noContent },
       },

@@ -1,8 +1,14 @@
 import { subscriber } from '../provider/calls/subscribers.js';
-import { recordSubscriber } from './record-subscriber.js';
+import { syncNightly, syncProvider } from './nightly-sync.js';
+import { recordAfterSync, recordSubscriber } from './record-subscriber.js';
 
 export const subscribers = {
+  jobs: [syncNightly, syncProvider, recordAfterSync],
   events: {
-    'subscriber.changed': { data: subscriber, apply: recordSubscriber },
+    'subscriber.changed': {
+      summary: 'A subscriber is new or changed. No contracts removes them',
+      data: subscriber,
+      apply: recordSubscriber,
+    },
   },
 };

@@ -1,29 +1,22 @@
 import { revokeLostContracts } from '../contracts/links.js';
 import { Refusal } from '../refusal.js';
-import { saltedHashesOf } from './subscriber-index.js';
+import { readListedRow, toIndexEntry } from './listed-row.js';
 
-/** Applies one subscriber's record, unless the index already holds a newer one. */
-export async function recordSubscriber(
-  { secrets, clock },
-  tx,
-  { providerId, timestamp, data },
-) {
-  const { subscriberId, document } = data;
-  const contractIds = [...new Set(data.contractIds)];
-  const hashes =
-    contractIds.length > 0 ? saltedHashesOf(secrets, document) : [];
-  if (contractIds.length > 0 && hashes.length === 0) {
-    throw new Refusal('invalid', {
-      fields: { 'data.document': 'is not a CPF or CNPJ' },
-    });
-  }
+const AFTER_SYNC = { startAfter: 2 };
 
-  // The lock waits out a sync that is replacing the index right now.
-  const { syncedAt } = await tx.row(
-    'SELECT synced_at AS "syncedAt" FROM providers WHERE provider_id = $1 FOR SHARE',
-    [providerId],
+async function saveEntry({ secrets, clock, jobs }, tx, change) {
+  const { providerId, timestamp, subscriberId } = change;
+  const provider = await tx.row(
+    `SELECT synced_at > $2 AS "syncedSince" FROM providers
+     WHERE provider_id = $1 FOR SHARE SKIP LOCKED`,
+    [providerId, timestamp],
   );
-  if (syncedAt > timestamp) {
+  if (!provider) {
+    // A sync is replacing the index. Waiting for it would hold a connection that every provider shares.
+    await jobs.enqueue(tx, recordAfterSync, change, AFTER_SYNC);
+    return;
+  }
+  if (provider.syncedSince) {
     return;
   }
   await tx.query(
@@ -36,12 +29,38 @@ export async function recordSubscriber(
     [
       providerId,
       subscriberId,
-      hashes[0],
-      hashes[1],
+      change.docHash,
+      change.otherDocHash,
       secrets.saltFingerprint,
-      contractIds,
+      change.contractIds,
       timestamp,
     ],
   );
   await revokeLostContracts(tx, { providerId, subscriberId, now: clock.now() });
+}
+
+export const recordAfterSync = {
+  name: 'record-subscriber',
+  concurrency: 2,
+  run: (context, change) =>
+    context.db.transaction(tx => saveEntry(context, tx, change)),
+};
+
+/** Applies one subscriber's record, unless the index already holds a newer one. */
+export async function recordSubscriber(
+  context,
+  tx,
+  { providerId, timestamp, data },
+) {
+  const { documents, fault } = readListedRow(data);
+  if (fault) {
+    throw new Refusal('invalid', {
+      fields: { 'data.document': 'is not a CPF or CNPJ' },
+    });
+  }
+  await saveEntry(context, tx, {
+    providerId,
+    timestamp,
+    ...toIndexEntry(context.secrets, data, documents),
+  });
 }

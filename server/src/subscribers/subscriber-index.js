@@ -1,5 +1,3 @@
-import { hashDocument, possibleDocuments } from '@lampejo/domain/documents';
-
 export const findSubscribers = (db, saltedHash) =>
   db.rows(
     `SELECT provider_id AS "providerId", subscriber_id AS "subscriberId",
@@ -7,12 +5,6 @@ export const findSubscribers = (db, saltedHash) =>
      FROM subscriber_index WHERE doc_hash = $1 OR other_doc_hash = $1
      ORDER BY provider_id, subscriber_id`,
     [saltedHash],
-  );
-
-/** The stored hash of each valid reading of a provider's `document`: none, one or two. */
-export const saltedHashesOf = (secrets, document) =>
-  possibleDocuments(String(document)).map(number =>
-    secrets.saltDocument(hashDocument(number)),
   );
 
 /** With another salt, every lookup would silently find nobody. */

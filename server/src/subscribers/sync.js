@@ -1,28 +1,46 @@
-import { listSubscribers } from '../provider/calls/subscribers.js';
-import { ajv } from '../validation.js';
-import { recordSubscriber } from './record-subscriber.js';
+import { causeOf } from '../refusal.js';
+import { mergeList } from './merge-list.js';
+import { stageList } from './stage-list.js';
 import { checkSalt } from './subscriber-index.js';
 
-/** Indexes a provider's subscribers, and returns how many it read. */
-export async function syncSubscribers(context, providerId) {
-  const { platform } = context.directory.get(providerId);
-  const timestamp = context.clock.now();
+async function rebuildIndex(context, connection, options) {
+  const { isOurs } = await connection.row(
+    `SELECT pg_try_advisory_lock(hashtext('sync'), hashtext($1)) AS "isOurs"`,
+    [options.providerId],
+  );
+  if (!isOurs) {
+    throw new Error('another sync of it is already running');
+  }
+
+  const startedAt = context.clock.now();
+  const { read, skipped, repeated } = await stageList(
+    context,
+    connection,
+    options,
+  );
+  if (read > 0 && skipped === read) {
+    throw new Error('no row could be read');
+  }
+  const merged = await connection.transaction(tx =>
+    mergeList(context, tx, { ...options, startedAt }),
+  );
+  return { ...merged, skipped, repeated };
+}
+
+/**
+ * Rebuilds a provider's index, all or nothing, and returns the counts. Options:
+ * `allowMassRemoval`, `signal`, `onProgress({read, isLast})` and `onSkip({row, cause})`.
+ */
+export async function syncSubscribers(context, providerId, options) {
   await checkSalt(context);
-  return context.db.transaction(async tx => {
-    let indexed = 0;
-    let cursor;
-    do {
-      const page = await platform.call(listSubscribers, {
-        query: cursor && { cursor },
-      });
-      for (const data of page.subscribers.filter(row =>
-        ajv.validate(listSubscribers.row, row),
-      )) {
-        await recordSubscriber(context, tx, { providerId, timestamp, data });
-        indexed += 1;
-      }
-      cursor = page.nextCursor;
-    } while (cursor);
-    return { indexed };
-  });
+  try {
+    return await context.db.withConnection(connection =>
+      rebuildIndex(context, connection, { ...options, providerId }),
+    );
+  } catch (cause) {
+    throw new Error(
+      `The sync of ${providerId} stopped, and left the index as it was: ${causeOf(cause)}.`,
+      { cause },
+    );
+  }
 }

@@ -1,5 +1,6 @@
 import { cleanBody } from '@lampejo/domain/tickets';
 import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { LINK_COLUMNS } from '../contracts/links.js';
 import { publish } from '../push/publish.js';
 import { Refusal } from '../refusal.js';
@@ -26,7 +27,7 @@ async function providersTicket(tx, providerId, ticketId) {
   return ticket;
 }
 
-async function applyReply(context, tx, { providerId, data }) {
+async function applyReply(context, tx, { providerId, timestamp, data }) {
   const { ticketId, messageId, body, sentAt } = data;
   const attachments = data.attachments ?? [];
   const stray = attachments.findIndex(({ path }) => !readFilePath(path));
@@ -39,10 +40,13 @@ async function applyReply(context, tx, { providerId, data }) {
   }
 
   const ticket = await providersTicket(tx, providerId, ticketId);
+  // A reply dated in the future would stay last in the thread, whatever followed it.
+  const latest = max([timestamp, context.clock.now()]);
+  const shownAt = max([min([sentAt, latest]), ticket.createdAt]);
   const { rowCount: isNew } = await tx.query(
     `INSERT INTO ticket_messages (ticket_id, message_id, author, body, sent_at, unread)
      VALUES ($1, $2, 'agent', $3, $4, true) ON CONFLICT DO NOTHING`,
-    [ticketId, messageId, cleanBody(body), max([sentAt, ticket.createdAt])],
+    [ticketId, messageId, cleanBody(body), shownAt],
   );
   if (!isNew) {
     return;
@@ -84,6 +88,7 @@ async function applyClosing(
 
 export const agentEvents = {
   'ticket.replied': {
+    summary: "An agent replied. Each attachment's `path` is under apiBase",
     data: record({
       ticketId: id,
       messageId: id,
@@ -96,5 +101,9 @@ export const agentEvents = {
     }),
     apply: applyReply,
   },
-  'ticket.closed': { data: record({ ticketId: id }), apply: applyClosing },
+  'ticket.closed': {
+    summary: 'An agent closed a ticket',
+    data: record({ ticketId: id }),
+    apply: applyClosing,
+  },
 };

@@ -7,6 +7,12 @@ import { readMessages } from './threads.js';
 const PATIENCE_MS = { text: 10_000, files: 50_000 };
 const LEASE_MS = 55_000;
 
+export const UNDELIVERED_BY_PROVIDER = `
+  SELECT provider_id, count(*) FILTER (WHERE delivery = 'pending') AS waiting,
+    count(*) FILTER (WHERE delivery = 'refused') AS refused
+  FROM ticket_messages JOIN tickets USING (ticket_id) JOIN contract_links USING (link_id)
+  WHERE delivery <> 'delivered' GROUP BY provider_id`;
+
 const oldestPending = (db, ticketId) =>
   db.row(
     `SELECT ticket_id AS "ticketId", message_id AS "messageId", sent_at AS "sentAt"

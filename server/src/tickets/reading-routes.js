@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { sendFile } from '../http/send-file.js';
-import { binary, flag, id, listOf, noContent, record } from '../schema.js';
+import { anyFile, flag, id, listOf, noContent, record } from '../schema.js';
 import { ownAttachment, readSlices } from './attachments/stored-files.js';
 import { thread, ticket } from './schemas.js';
 import { listTickets, markRead, readThread } from './threads.js';
@@ -24,6 +24,7 @@ export async function readingRoutes(app, { context: { db } }) {
     {
       schema: {
         summary: 'A ticket with its messages',
+        refusals: ['not_found'],
         params,
         response: { 200: thread },
       },
@@ -36,6 +37,7 @@ export async function readingRoutes(app, { context: { db } }) {
     {
       schema: {
         summary: 'Marks a ticket read, up to the last message seen',
+        refusals: ['not_found'],
         params,
         body: record({ messageId: id }),
         response: { 204: noContent },
@@ -57,14 +59,10 @@ export async function readingRoutes(app, { context: { db } }) {
     {
       schema: {
         summary: "An attachment, or an image's small JPEG",
+        refusals: ['not_found'],
         params: record({ attachmentId: id }),
         querystring: record({ thumbnail: { ...flag, default: false } }),
-        response: {
-          200: {
-            description: 'The file',
-            content: { '*/*': { schema: binary } },
-          },
-        },
+        response: { 200: anyFile },
       },
     },
     async (request, reply) => {

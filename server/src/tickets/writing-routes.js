@@ -20,6 +20,13 @@ import { ownTicket, readMessages, readThread } from './threads.js';
 const UPLOADS_IN_MEMORY = 3;
 const UPLOADS_WAITING = 200;
 
+const refusals = [
+  'not_found',
+  'ticket_closed',
+  'attachment_too_large',
+  'too_many_attachments',
+  'attachment_type',
+];
 const headers = record({ 'idempotency-key': optional(id) });
 
 function checkForm(form, { fields, files }) {
@@ -73,7 +80,12 @@ export async function writingRoutes(app, { context }) {
     '/tickets',
     {
       config: { form: ticketForm },
-      schema: { summary: 'Opens a ticket', headers, response: { 201: thread } },
+      schema: {
+        summary: 'Opens a ticket',
+        refusals: [...refusals, 'provider_unavailable'],
+        headers,
+        response: { 201: thread },
+      },
     },
     async (request, reply) => {
       const { ticketId } = await accept(request);
@@ -88,6 +100,7 @@ export async function writingRoutes(app, { context }) {
       config: { form: replyForm },
       schema: {
         summary: 'Replies to a ticket',
+        refusals,
         headers,
         params: record({ ticketId: id }),
         response: { 201: message },

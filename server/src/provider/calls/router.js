@@ -22,6 +22,7 @@ export const wifiChange = {
 
 // One household's silent router says nothing about the platform's health.
 const throughRouter = {
+  reachesRouter: true,
   refusals: {
     router_unreachable: 'router_unreachable',
     not_supported: 'not_supported',

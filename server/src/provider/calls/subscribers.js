@@ -13,6 +13,7 @@ export const listSubscribers = listCall({
   list: 'subscribers',
   row: subscriber,
   patienceMs: 60_000,
+  maxBytes: 16 * 1024 * 1024,
 });
 
 export const verifyPassword = {

@@ -1,16 +1,27 @@
 import { unescape } from 'node:querystring';
 import { retryLater } from '../../jobs/retry-later.js';
+import { UnusableAnswer } from '../../provider/answer.js';
 import { getAgentFile } from '../../provider/calls/tickets.js';
 import { prepareFile } from './prepare-file.js';
+
+// An error page may pass. After this long, it is taken to be all there is.
+const ERROR_PAGE_PATIENCE_MS = 7 * 24 * 3_600_000;
 
 /** The call input for a `path` under apiBase, or null for one that could lead anywhere else. */
 export function readFilePath(path) {
   const [, pathname, query] = /^\/?([^?]*)\??(.*)$/s.exec(path);
   const segments = pathname.split('/').map(segment => unescape(segment));
   const leaves = segments.some(segment => /^\.{0,2}(;|$)|[/\\]/.test(segment));
-  return leaves || /\p{Cc}/u.test(path)
+  return leaves || /[\p{Cc}\p{Cs}]/u.test(path)
     ? null
     : { params: { path: segments }, query };
+}
+
+function mayPass({ code, cause }, waitedMs) {
+  if (cause instanceof UnusableAnswer) {
+    return waitedMs < ERROR_PAGE_PATIENCE_MS;
+  }
+  return code === 'provider_unavailable' && !(cause instanceof RangeError);
 }
 
 export const fetchAgentFile = {
@@ -38,10 +49,7 @@ export const fetchAgentFile = {
         .platform.call(getAgentFile, readFilePath(wanted.path));
       file = await prepareFile(wanted.fileName, bytes);
     } catch (error) {
-      if (
-        error.code === 'provider_unavailable' &&
-        !(error.cause instanceof RangeError)
-      ) {
+      if (mayPass(error, context.clock.now() - wanted.sentAt)) {
         await retryLater(
           context,
           fetchAgentFile,
