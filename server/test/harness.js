@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { setTimeout as delay } from 'node:timers/promises';
 import { hashDocument, readDocument } from '@lampejo/domain/documents';
 import { PASSWORDS } from '../../dev/fixtures/logins.js';
 import { startThrowawayStack } from '../../dev/stack.js';
@@ -28,15 +29,12 @@ export function credentialsOf(login, overrides = {}) {
   };
 }
 
-/** The real server, PostgreSQL and stand-in provider, for the length of one test. */
-export async function startFor(t, settings) {
-  const stack = await startThrowawayStack(settings);
-  t.after(stack.stop);
-
+/** Clients that make their requests with `send`, which works like Fastify's `inject`. */
+export function clientsOver(send) {
   /** `get(url)`, `post(url, payload, headers)` and `put`, with a bearer token if given. */
   function clientWith(token) {
     const call = method => (url, payload, headers) =>
-      stack.app.inject({
+      send({
         method,
         url,
         payload,
@@ -51,28 +49,50 @@ export async function startFor(t, settings) {
   const trySignIn = (login, overrides) =>
     anonymous.post('/auth/sign-in', credentialsOf(login, overrides));
 
-  /** A client for the first contract that the sign-in opens, with its `ids` and `token`. */
-  async function signIn(login, overrides) {
+  /** A client for each contract that the sign-in opens, with its `ids` and `token`. */
+  async function signInToAll(login, overrides) {
     const response = await trySignIn(login, overrides);
     assert.equal(response.statusCode, 200, response.body);
-    const [{ providerId, contractId, sessionToken }] =
-      response.json().contracts;
-    return {
-      ...clientWith(sessionToken),
-      ids: { providerId, contractId },
-      token: sessionToken,
-    };
+    return response
+      .json()
+      .contracts.map(({ providerId, contractId, sessionToken }) => ({
+        ...clientWith(sessionToken),
+        ids: { providerId, contractId },
+        token: sessionToken,
+      }));
   }
+  const signIn = async (login, overrides) =>
+    (await signInToAll(login, overrides))[0];
 
+  return { anonymous, clientWith, trySignIn, signIn, signInToAll };
+}
+
+/** The real server, PostgreSQL and stand-in provider, for the length of one test. */
+export async function startFor(t, settings) {
+  const stack = await startThrowawayStack(settings);
+  t.after(stack.stop);
   return {
     ...stack,
     db: stack.context.db,
-    anonymous,
-    clientWith,
-    trySignIn,
-    signIn,
+    ...clientsOver(request => stack.app.inject(request)),
   };
 }
+
+/** Resolves to the first truthy result of `probe`. */
+export async function eventually(probe) {
+  const deadline = Date.now() + MINUTE;
+  while (Date.now() < deadline) {
+    const result = await probe();
+    if (result) {
+      return result;
+    }
+    await delay(25);
+  }
+  assert.fail(`It never came true: ${probe}`);
+}
+
+export const times = (count, start) =>
+  Promise.all(Array.from({ length: count }, (item, index) => start(index)));
 
 /** Checks a response's status and error code, and returns its body. */
 export function assertRefused(response, statusCode, code) {

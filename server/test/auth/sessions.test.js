@@ -8,6 +8,7 @@ import {
   PASSWORDS,
   startFor,
 } from '../harness.js';
+import { holdAnswers } from '../support.js';
 
 const { upToDate } = LOGINS;
 
@@ -51,4 +52,23 @@ test('signing out revokes that token alone, even an expired one', async t => {
   assertRefused(await phone.get('/contract'), 401, 'session_revoked');
   assertRefused(await stack.anonymous.get('/contract'), 401, 'session_revoked');
   assert.equal((await tablet.get('/contract')).statusCode, 200);
+});
+
+test('a password change reported during a sign-in ends what that sign-in opens', async t => {
+  const { provider, clock, signIn, trySignIn } = await startFor(t);
+  const [ids] = LOGINS.upToDate.contracts;
+  const contract = holdAnswers(provider, ids, '/contracts/');
+  const signingIn = signIn(LOGINS.upToDate);
+  await contract.reached();
+  clock.advance(1000);
+  await provider.changePassword({ ...ids, password: 'outra-senha' });
+  contract.release();
+
+  assertRefused(
+    await (await signingIn).get('/invoices'),
+    401,
+    'session_expired',
+  );
+  provider.setFailure({ ...ids, mode: 'down' });
+  assertRefused(await trySignIn(LOGINS.upToDate), 502, 'provider_unavailable');
 });

@@ -1,6 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertRefused, HOUR, LOGINS, MINUTE, startFor } from '../harness.js';
+import PgBoss from 'pg-boss';
+import { findLink } from '../../src/contracts/links.js';
+import {
+  assertRefused,
+  HOUR,
+  LOGINS,
+  MINUTE,
+  startFor,
+  times,
+} from '../harness.js';
 
 const { upToDate, suspended } = LOGINS;
 const [contract] = upToDate.contracts;
@@ -128,4 +137,25 @@ test("a contract's next holder gets nothing that was stored for the last", async
   assert.deepEqual(rafael.ids, contract);
   stack.provider.setFailure({ ...contract, mode: 'down' });
   assertRefused(await rafael.get('/invoices'), 502, 'provider_unavailable');
+});
+
+test("one provider's flood of events does not go ahead of another's single one", async t => {
+  const { signIn, provider, context, db } = await startFor(t);
+  const changed = ({ ids }) =>
+    provider.world.emit(ids, 'invoices.changed', ids);
+  const marina = await signIn(upToDate);
+  const bruno = await signIn(LOGINS.newcomer);
+  await context.jobs.stop();
+  await times(10, () => changed(marina));
+  await changed(bruno);
+
+  const queue = new PgBoss({ db: { executeSql: db.query } });
+  const next = await queue.fetch('refresh-invoices', { batchSize: 2 });
+  const links = await Promise.all(
+    next.map(({ data }) => findLink(db, data.linkId)),
+  );
+  assert.deepEqual(links.map(({ providerId }) => providerId).sort(), [
+    'serra-azul',
+    'vale-net',
+  ]);
 });

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { deliverTicket } from '../../src/tickets/delivery.js';
 import { assertRefused, LOGINS, MINUTE, startFor } from '../harness.js';
-import { formOf, openTicket, PDF_BYTES, TICKET } from '../support.js';
+import {
+  bodiesAtProvider,
+  formOf,
+  openTicket,
+  PDF_BYTES,
+  TICKET,
+} from '../support.js';
 
 async function signedIn(t) {
   const stack = await startFor(t);
@@ -14,10 +20,7 @@ async function signedIn(t) {
       (await marina.get(`/tickets/${ticketId}`)).json(),
     replyTo: ({ ticketId }, body) =>
       marina.post(`/tickets/${ticketId}/messages`, formOf({ body })),
-    atProvider: () =>
-      stack.provider
-        .readTickets(marina.ids)
-        .flatMap(({ messages }) => messages.map(({ body }) => body)),
+    atProvider: () => bodiesAtProvider(stack.provider, marina.ids),
   };
 }
 
