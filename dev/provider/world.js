@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { billingDay } from '@lampejo/domain/dates';
-import { Webhook } from 'standardwebhooks';
 import { PROVIDERS } from '../fixtures/providers.js';
+import { sendEvent } from './events.js';
 
 export const refusal = (statusCode, code) =>
   Object.assign(new Error(code), { statusCode, code });
@@ -58,27 +57,12 @@ export function createWorld(clock, seeds) {
       contractIds.push(contract.contractId);
     },
 
-    /** Sends a signed event, and returns the server's response. */
-    emit({ providerId }, type, data, timestamp = clock.now()) {
-      const body = JSON.stringify({ type, timestamp, data });
-      const eventId = randomUUID();
-      const sentAt = new Date();
-      const { webhookSecret } = world.provider({ providerId });
-      return fetch(`${world.eventsUrl}/providers/${providerId}/events`, {
-        method: 'POST',
-        body,
-        headers: {
-          'content-type': 'application/json',
-          'webhook-id': eventId,
-          'webhook-timestamp': Math.floor(sentAt / 1000),
-          'webhook-signature': new Webhook(webhookSecret).sign(
-            eventId,
-            sentAt,
-            body,
-          ),
-        },
-      });
-    },
+    emit: (ids, type, data, timestamp = clock.now()) =>
+      sendEvent(world.eventsUrl, world.provider(ids), {
+        type,
+        timestamp,
+        data,
+      }),
   };
   return world;
 }

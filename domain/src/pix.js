@@ -3,42 +3,48 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 const PIX_SCHEME = 'br.gov.bcb.pix';
 const ACCOUNT_TAGS = [26, 51];
 const RECURRENCE_TAGS = [80, 99];
-const TAG = { format: '00', amount: '54', checksum: '63' };
-const TEMPLATE_TAG = { scheme: '00', key: '01', location: '25' };
+const TAG = { format: 0, amount: 54, checksum: 63 };
+const TEMPLATE_TAG = { scheme: 0, key: 1, location: 25 };
 
 /* eslint-disable no-bitwise -- CRC-16/CCITT-FALSE is defined on bits. */
+const CRC_OF_BYTE = Uint16Array.from({ length: 256 }, (_, byte) => {
+  let crc = byte << 8;
+  for (let bit = 0; bit < 8; bit++) {
+    crc = crc & 0x8000 ? (crc << 1) ^ 0x1021 : crc << 1;
+  }
+  return crc;
+});
+
 export function pixChecksum(text) {
   let crc = 0xffff;
   for (const byte of utf8ToBytes(text)) {
-    crc ^= byte << 8;
-    for (let bit = 0; bit < 8; bit++) {
-      crc = (crc & 0x8000 ? (crc << 1) ^ 0x1021 : crc << 1) & 0xffff;
-    }
+    crc = ((crc << 8) & 0xffff) ^ CRC_OF_BYTE[(crc >> 8) ^ byte];
   }
   return crc.toString(16).toUpperCase().padStart(4, '0');
 }
 /* eslint-enable no-bitwise */
 
-/** EMV tag-length-value fields as a Map, or null. Lengths count characters. */
+/** EMV tag-length-value fields as a Map by tag, or null. Lengths count characters. */
 function readFields(text) {
-  const characters = [...text];
   const fields = new Map();
-  for (let at = 0; at < characters.length;) {
-    const header = characters.slice(at, at + 4).join('');
-    const end = at + 4 + Number(header.slice(2));
-    if (!/^\d{4}$/.test(header) || end > characters.length) {
+  for (let end = 0; end < text.length;) {
+    const header = text.slice(end, end + 4);
+    const start = (end += 4);
+    for (let left = header % 100; left > 0; left--) {
+      end += text.codePointAt(end) > 0xffff ? 2 : 1;
+    }
+    if (!/^\d{4}$/.test(header) || end > text.length) {
       return null;
     }
-    fields.set(header.slice(0, 2), characters.slice(at + 4, end).join(''));
-    at = end;
+    fields.set(Math.floor(header / 100), text.slice(start, end));
   }
   return fields;
 }
 
 const pixTemplates = (fields, [first, last]) =>
-  [...fields]
-    .filter(([tag]) => Number(tag) >= first && Number(tag) <= last)
-    .map(([, value]) => readFields(value))
+  [...fields.keys()]
+    .filter(tag => tag >= first && tag <= last)
+    .map(tag => readFields(fields.get(tag)))
     .filter(
       template =>
         template?.get(TEMPLATE_TAG.scheme)?.toLowerCase() === PIX_SCHEME,

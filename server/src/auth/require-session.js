@@ -1,9 +1,6 @@
+import { batched } from '../database/batched.js';
 import { Refusal } from '../refusal.js';
-import {
-  createSessionFinder,
-  isDueForRenewal,
-  renewSession,
-} from './sessions.js';
+import { findSessions, isDueForRenewal, renewSession } from './sessions.js';
 
 export const bearerToken = request =>
   /^Bearer +(\S{1,200})$/i.exec(request.headers.authorization)?.[1] ?? '';
@@ -13,7 +10,7 @@ export const bearerToken = request =>
  * A route with `config.allowExpired` also takes a token that has expired.
  */
 export function requireSession({ db, clock }) {
-  const findSession = createSessionFinder(db);
+  const findSession = batched(tokens => findSessions(db, tokens));
 
   return async (request, reply) => {
     const session = await findSession(bearerToken(request));

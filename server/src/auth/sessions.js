@@ -1,4 +1,3 @@
-import DataLoader from 'dataloader';
 import { hashToken, newToken } from '../secrets.js';
 
 const HOUR_MS = 3_600_000;
@@ -34,15 +33,6 @@ export async function findSessions(db, tokens) {
   });
   const byHash = new Map(rows.map(row => [row.tokenHash, row]));
   return hashes.map(tokenHash => byHash.get(tokenHash));
-}
-
-/** Looks up the tokens of one event-loop turn in one query. */
-export function createSessionFinder(db) {
-  const loader = new DataLoader(tokens => findSessions(db, tokens), {
-    cache: false,
-    batchScheduleFn: setImmediate,
-  });
-  return token => loader.load(token);
 }
 
 export const isDueForRenewal = (session, now) =>

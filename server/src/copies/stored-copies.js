@@ -1,42 +1,72 @@
 import { hash } from 'node:crypto';
-import { readCopy, readVersion, saveCopy, touchCopy } from './copy-table.js';
+import { LRUCache } from 'lru-cache';
+import { batched } from '../database/batched.js';
+import { readCopy, readVersions, saveCopy, touchCopy } from './copy-table.js';
 
 // An unchanged copy has its date rewritten at most this often.
 const TOUCH_EVERY_MS = 60_000;
+// Counted as JSON. With the answers that they came from, they take about five times that.
+const REMEMBERED_BYTES = 32 * 1024 * 1024;
+
+const keyOf = ({ name }, { linkId }) => `${name}:${linkId}`;
 
 /**
- * Reads through to the provider and keeps the last good answer. A resource is
- * `{name, fetch(context, link), onChange?(context, tx, link, before, after)}`,
- * and each method gives `{value, fetchedAt, stale}`.
+ * Reads through to the provider and keeps the last good answer. Each method gives
+ * `{value, fetchedAt, stale}`, and values are shared, so never change one. A resource has:
+ * - `name`
+ * - `fetch(context, link, last)`, which may return the `last` value itself if nothing changed
+ * - perhaps `onChange(context, tx, link, before, after)`
  */
 export function createStoredCopies(context) {
   const { db, clock, metrics } = context;
   const inFlight = new Map();
+  const versionOf = batched(wanted => readVersions(db, wanted));
+  // Saves work and decides nothing: the database's digest says whether an entry is current.
+  const memory = new LRUCache({ maxSize: REMEMBERED_BYTES });
+
+  function remember(key, value) {
+    const body = JSON.stringify(value);
+    const entry = { value, digest: hash('sha256', body, 'base64url') };
+    memory.set(key, entry, { size: body.length });
+    return entry;
+  }
 
   /** The stored copy alone, or undefined. */
   async function stored(resource, link) {
+    const key = keyOf(resource, link);
+    const last = memory.get(key);
+    const version = last && (await versionOf([resource, link]));
+    if (version && version.digest === last.digest) {
+      return { value: last.value, fetchedAt: version.fetchedAt, stale: true };
+    }
     const copy = await readCopy(db, resource, link);
-    return copy && { ...copy, stale: true };
+    return (
+      copy && {
+        value: remember(key, copy.value).value,
+        fetchedAt: copy.fetchedAt,
+        stale: true,
+      }
+    );
   }
 
   /** Asks the provider in a call of its own, and fails if the provider does. */
   async function refresh(resource, link) {
+    const key = keyOf(resource, link);
+    const last = memory.get(key);
     const fetchedAt = clock.now();
-    const value = await resource.fetch(context, link);
-    const body = JSON.stringify(value);
-    const digest = hash('sha256', body, 'base64url');
+    const value = await resource.fetch(context, link, last?.value);
+    const { digest } = value === last?.value ? last : remember(key, value);
 
-    const known = await readVersion(db, resource, link);
-    if (known?.digest !== digest) {
+    const version = await versionOf([resource, link]);
+    if (version.digest !== digest) {
       const newest = await saveCopy(context, resource, link, {
         value,
-        body,
         digest,
         fetchedAt,
       });
       return { ...newest, stale: false };
     }
-    if (fetchedAt - known.fetchedAt >= TOUCH_EVERY_MS) {
+    if (fetchedAt - version.fetchedAt >= TOUCH_EVERY_MS) {
       await touchCopy(db, resource, link, { digest, fetchedAt });
     }
     return { value, fetchedAt, stale: false };
@@ -56,17 +86,16 @@ export function createStoredCopies(context) {
         resource: resource.name,
       });
       return copy;
+    } finally {
+      inFlight.delete(keyOf(resource, link));
     }
   }
 
   /** The provider's answer, else the stored copy. Concurrent reads share one call. */
   function read(resource, link) {
-    const key = `${resource.name}:${link.linkId}`;
+    const key = keyOf(resource, link);
     if (!inFlight.has(key)) {
-      inFlight.set(
-        key,
-        refreshOrStored(resource, link).finally(() => inFlight.delete(key)),
-      );
+      inFlight.set(key, refreshOrStored(resource, link));
     }
     return inFlight.get(key);
   }

@@ -38,22 +38,32 @@ function toInvoice(context, link, row) {
   };
 }
 
+const listBehind = new WeakMap();
+
 export const invoicesCopy = {
   name: 'invoices',
   find: ({ invoices }, invoiceId) =>
     invoices.find(invoice => invoice.invoiceId === invoiceId),
   onChange: announceInvoiceChanges,
 
-  async fetch(context, link) {
+  async fetch(context, link, last) {
     const { platform } = context.directory.get(link.providerId);
-    const { rows, incomplete } = await readList(platform, listInvoices, link);
+    const list = await readList(
+      platform,
+      listInvoices,
+      link,
+      listBehind.get(last),
+    );
+    if (list === listBehind.get(last)) {
+      return last;
+    }
     // A list that shifts between two pages repeats a row.
-    const distinct = new Map(rows.map(row => [row.invoiceId, row]));
-    return {
-      invoices: [...distinct.values()].map(row =>
-        toInvoice(context, link, row),
-      ),
-      incomplete,
-    };
+    const distinct = new Map(list.rows.map(row => [row.invoiceId, row]));
+    const invoices = [...distinct.values()].map(row =>
+      toInvoice(context, link, row),
+    );
+    const value = { invoices, incomplete: list.incomplete };
+    listBehind.set(value, list);
+    return value;
   },
 };

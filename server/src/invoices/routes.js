@@ -1,5 +1,4 @@
 import { billingDay } from '@lampejo/domain/dates';
-import { statusOn } from '@lampejo/domain/invoices';
 import { ownItem } from '../copies/own-item.js';
 import { sendFile } from '../http/send-file.js';
 import {
@@ -11,6 +10,7 @@ import {
 import { flag, id, instant, listOf, pdfFile, record, text } from '../schema.js';
 import { invoicesCopy } from './invoice-list.js';
 import { issuePix } from './issue-pix.js';
+import { listAnswer } from './list-answer.js';
 
 const invoiceList = record({
   invoices: listOf(
@@ -37,17 +37,10 @@ export async function routes(app, { context }) {
         response: { 200: invoiceList },
       },
     },
-    async ({ session }) => {
-      const { value, fetchedAt, stale } = await context.copies.read(
-        invoicesCopy,
-        session,
-      );
-      const today = billingDay(context.clock.now());
-      const invoices = value.invoices.map(invoice => ({
-        ...invoice,
-        status: statusOn(today, invoice),
-      }));
-      return { invoices, fetchedAt, stale, incomplete: value.incomplete };
+    async ({ session }, reply) => {
+      const copy = await context.copies.read(invoicesCopy, session);
+      reply.type('application/json; charset=utf-8');
+      return listAnswer(copy, billingDay(context.clock.now()));
     },
   );
 

@@ -59,6 +59,8 @@ const PLAIN_ANSWERS = {
   ],
 };
 
+const bytesBehind = new WeakMap();
+
 const wrongKind = (expected, isPage) =>
   new UnusableAnswer(
     `the answer is ${isPage ? 'an HTML page, ' : ''}not ${expected}`,
@@ -67,11 +69,15 @@ const wrongKind = (expected, isPage) =>
 /**
  * The value in a response, by the call's `answer`: a JSON Schema, 'pdf', 'bytes' or
  * 'none'. `refusals` maps the provider's error code or status to one of ours.
+ * The same bytes as gave the `last` value give that very value, unparsed.
  */
-export async function readAnswer(call, { statusCode, headers, body }) {
+export async function readAnswer(call, { statusCode, headers, body }, last) {
   const bytes = await readBytes(body, call.maxBytes ?? USUAL_MAX_BYTES);
   if (statusCode >= 300) {
     throw failure(call, statusCode, bytes);
+  }
+  if (bytesBehind.get(last)?.equals(bytes)) {
+    return last;
   }
   // PHP labels everything as HTML unless told otherwise, so the label alone proves nothing.
   const isPage =
@@ -94,5 +100,6 @@ export async function readAnswer(call, { statusCode, headers, body }) {
   if (fault) {
     throw new UnusableAnswer(fault);
   }
+  bytesBehind.set(value, bytes);
   return value;
 }

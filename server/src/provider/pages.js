@@ -34,37 +34,49 @@ export function extraFaults(call, row) {
   );
 }
 
-/** The rows on every page of one contract's list, as sent, within one deadline. */
+/** Every page of one contract's list, within one deadline. */
 export async function readPages(
   platform,
   call,
-  { params, patienceMs = PATIENCE_MS },
+  { params, lastPages = [], patienceMs = PATIENCE_MS },
 ) {
   const deadline = performance.now() + patienceMs;
-  let sent = [];
+  const pages = [];
   let cursor;
-  let pages = 0;
+  let rowCount = 0;
   do {
     const page = await platform.call(call, {
       params,
       query: cursor && { cursor },
+      last: lastPages[pages.length],
       patienceMs: Math.max(1, Math.round(deadline - performance.now())),
     });
-    sent = sent.concat(page[call.list]);
+    pages.push(page);
+    rowCount += page[call.list].length;
     cursor = page.nextCursor;
-    if (++pages > MAX_PAGES || sent.length > MAX_ROWS) {
+    if (pages.length > MAX_PAGES || rowCount > MAX_ROWS) {
       throw platform.failure(
         call,
         new Error(`the list is over ${MAX_PAGES} pages or ${MAX_ROWS} rows`),
       );
     }
   } while (cursor);
-  return sent;
+  return pages;
 }
 
-/** One contract's list: `{rows, incomplete}`. */
-export async function readList(platform, call, params) {
-  const sent = await readPages(platform, call, { params });
+export const rowsOn = (call, pages) =>
+  [].concat(...pages.map(page => page[call.list]));
+
+/** One contract's list: `{rows, incomplete}`. It is the `last` one itself if no byte has changed. */
+export async function readList(platform, call, params, last) {
+  const pages = await readPages(platform, call, {
+    params,
+    lastPages: last?.pages,
+  });
+  if (pages.every((page, index) => page === last?.pages[index])) {
+    return last;
+  }
+  const sent = rowsOn(call, pages);
   const rows = sent.filter(row => !rowFault(call, row));
-  return { rows, incomplete: rows.length < sent.length };
+  return { pages, rows, incomplete: rows.length < sent.length };
 }

@@ -18,6 +18,9 @@ const FAULTS_TO_OPEN = 20;
 const REST_MS = 2000;
 const USUAL_PATIENCE_MS = 10_000;
 
+// Made once: during an outage, a stack trace for each request is much of the work.
+const CIRCUIT_OPEN = new BrokenCircuitError();
+
 function withinPatience(patienceMs, silence, work) {
   const controller = new AbortController();
   return new Promise((resolve, reject) => {
@@ -55,16 +58,23 @@ export function connectPlatform(
     { halfOpenAfter: REST_MS, breaker: new ConsecutiveBreaker(FAULTS_TO_OPEN) },
   );
 
+  let restsUntil = 0;
+  breaker.onBreak(() => (restsUntil = Date.now() + REST_MS));
+
   async function exchange(call, input, signal) {
     signal.throwIfAborted();
     const request = buildRequest(base, apiToken, call, input);
-    return readAnswer(call, await pool.request({ ...request, signal }));
+    return readAnswer(
+      call,
+      await pool.request({ ...request, signal }),
+      input.last,
+    );
   }
 
   function send(call, input) {
-    // While one call tests the provider, the others get their stored copies at once.
-    if (breaker.state === CircuitState.HalfOpen) {
-      throw new BrokenCircuitError();
+    // While the provider rests, or one call tests it, the others get their stored copies at once.
+    if (Date.now() < restsUntil || breaker.state === CircuitState.HalfOpen) {
+      throw CIRCUIT_OPEN;
     }
     const patienceMs = input.patienceMs ?? call.patienceMs ?? USUAL_PATIENCE_MS;
     return withinPatience(patienceMs, call.silence, signal => {
@@ -89,7 +99,7 @@ export function connectPlatform(
 
   return {
     /**
-     * Makes a call from ./calls with `{params, query, json, form, patienceMs}`.
+     * Makes a call from ./calls with `{params, query, json, form, patienceMs, last}`.
      * It throws one of the call's own `refusals`, or else `provider_unavailable`.
      * A call's `silence` is the refusal for a timeout that is not the platform's fault.
      */
