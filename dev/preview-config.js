@@ -79,6 +79,8 @@ export function previewConfig({ stack, port = 0, built = false }) {
       extensions,
     },
     optimizeDeps: {
+      // Compiled JSX imports it, which the first scan cannot see.
+      include: ['react/jsx-runtime'],
       rolldownOptions: {
         resolve: { extensions },
         moduleTypes: { '.js': 'jsx' },

@@ -26,7 +26,9 @@ try {
   const serverPort = await freePort('PORT', 3000);
   const providerPort = await freePort('PROVIDER_PORT', 3001);
 
-  const database = await provideDatabase('lampejo_dev');
+  const database = await provideDatabase(
+    process.env.DEV_DATABASE ?? 'lampejo_dev',
+  );
   const stack = await startStack({
     databaseUrl: database.url,
     providerPort,
