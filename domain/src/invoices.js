@@ -24,7 +24,7 @@ const earliestFirst = (a, b) =>
 
 /**
  * Invoices by their status today: unpaid ones in the order to pay them, settled
- * ones newest first. `unpaid[0]` is the bill to pay next.
+ * ones newest first.
  */
 export function sortInvoices(today, invoices) {
   const groups = { overdue: [], open: [], paid: [], cancelled: [] };

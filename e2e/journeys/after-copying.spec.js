@@ -99,5 +99,35 @@ test('copying a saved bill that was already paid brings a warning, in the bank t
   release();
   await expect(phone.notification('Esta fatura já está paga')).toBeVisible();
   await phone.set({ foreground: true });
-  await expect(phone.text('Não use o código que você copiou')).toBeVisible();
+  await expect(phone.text('não pague de novo')).toBeVisible();
+});
+
+test('Home moves on to the next overdue bill once one is marked as paid', async ({
+  phone,
+  provider,
+}) => {
+  const contract = await phone.signIn(LOGINS.suspended);
+  await phone.tap('há mais 1 vencida');
+  await phone.tap('Já paguei');
+  await phone.tap('Voltar');
+  await phone.tap('Copiar código PIX');
+  await expect
+    .poll(phone.clipboard)
+    .toBe(provider.readInvoice({ ...contract, invoiceId: '5307-12' }).pixCode);
+});
+
+test('a payment with no time on it is still a confirmation, not a warning', async ({
+  phone,
+  page,
+  provider,
+}) => {
+  const contract = await phone.signIn(LOGINS.upToDate);
+  await phone.tap('Copiar código PIX');
+  await phone.set({ foreground: false });
+  await expect.poll(phone.everythingStored).toContain('confirmedOpen');
+
+  (await provider.payInvoice({ ...contract, quietly: true })).paidAt = null;
+  await phone.set({ foreground: true });
+  await expect(phone.heading('Pagamento confirmado')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -68,7 +68,7 @@ test('with a corrupt PIX, Home says so and leads with the boleto', async ({
   provider.setPixMode({ providerId: 'serra-azul', mode: 'corrupt' });
   await phone.signIn(LOGINS.upToDate);
   await expect(phone.text('PIX indisponível agora.')).toBeVisible();
-  await expect(phone.button(/PIX|QR/)).toHaveCount(0);
+  await expect(phone.button(/código PIX|QR/)).toHaveCount(0);
   await phone.tap('Copiar código de barras');
   await expect.poll(phone.clipboard).toMatch(/^\d{42}11990$/);
 });
@@ -91,7 +91,7 @@ test('copying a later bill while an older one is overdue asks first, and never b
   await phone.openTab('Faturas');
   await phone.button('Copiar código PIX').nth(1).click();
   await phone.answer('Ver a mais antiga');
-  await expect(phone.text(/^Vencida há [56]\d dias/)).toBeVisible();
+  await expect(phone.text(/^Vencida há\s[56]\d\sdias/)).toBeVisible();
   await expect(phone.toast('copiado')).toHaveCount(0);
 
   await phone.tap('Voltar');

@@ -6,7 +6,7 @@ test('a block for debt leads to the oldest bill, or to the unlock', async ({
   await phone.signIn(LOGINS.suspended);
   await phone.tap('Sem internet?');
   await phone.tap('Pagar a fatura vencida');
-  await expect(phone.text(/^Vencida há [56]\d dias/)).toBeVisible();
+  await expect(phone.text(/^Vencida há\s[56]\d\sdias/)).toBeVisible();
   await phone.tap('Voltar');
 
   await phone.tap('Liberar por 3 dias');
@@ -73,4 +73,26 @@ test('a provider that cannot be asked is never taken for a healthy line', async 
   provider.setFailure({ ...contract, mode: 'healthy' });
   await phone.tap('Verificar de novo');
   await expect(phone.text('Conectado ao provedor')).toBeVisible();
+});
+
+test('coming back from paying checks again', async ({ phone, provider }) => {
+  const contract = await phone.signIn(LOGINS.suspended);
+  await phone.tap('Sem internet?');
+  await phone.tap('Pagar a fatura vencida');
+  await provider.payInvoice({ ...contract, quietly: true });
+  await provider.payInvoice({ ...contract, quietly: true });
+  await phone.tap('Voltar');
+  await expect(phone.text('Sem bloqueio por atraso')).toBeVisible();
+});
+
+test('a cancelled contract is named as the cause, whatever it owes', async ({
+  phone,
+  provider,
+}) => {
+  await provider.setContractState({
+    ...(await phone.signIn(LOGINS.suspended)),
+    state: 'cancelled',
+  });
+  await phone.tap('Sem internet?');
+  await expect(phone.text('Este contrato foi cancelado')).toBeVisible();
 });

@@ -70,3 +70,34 @@ test('garbage with nothing saved is a failure with a retry, never an empty list'
   await phone.tap('Tentar de novo');
   await expect(phone.button('Copiar código PIX')).toBeVisible();
 });
+
+test('an old list never says that everything is paid', async ({
+  phone,
+  page,
+  provider,
+}) => {
+  await page.clock.install();
+  await provider.payInvoice(LOGINS.twoProviders.contracts[0]);
+  await phone.signIn(LOGINS.twoProviders);
+  await expect(phone.text('Tudo pago')).toBeVisible();
+
+  await phone.set({ network: 'none' });
+  await phone.passTime(20 * DAY);
+  await expect(
+    phone.text(/^Nada em aberto em \d\d\/\d\d\/\d{4}$/),
+  ).toBeVisible();
+  await phone.openTab('Faturas');
+  await phone.openTab('Vencidas');
+  await expect(phone.text('na última atualização')).toBeVisible();
+});
+
+test('a slip that was downloaded once can be had with the provider down', async ({
+  phone,
+  provider,
+}) => {
+  const contract = await phone.signIn(LOGINS.upToDate);
+  await expect(phone.button('Copiar código PIX')).toBeVisible();
+  const first = await phone.download('2ª via');
+  provider.setFailure({ ...contract, mode: 'down' });
+  expect(await phone.download('2ª via')).toEqual(first);
+});

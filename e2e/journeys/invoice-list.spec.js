@@ -23,7 +23,7 @@ test('each tab has its count and total, with far instalments folded and a chart 
   await expect(page.getByRole('radio')).toHaveCount(12);
   await page.getByRole('radio', { name: 'R$ 154,90' }).click();
   await expect(
-    phone.text('R$ 154,90, R$ 35,00 a mais que no mês anterior'),
+    phone.text('R$ 154,90 (R$ 35,00 a mais que no mês anterior)'),
   ).toBeVisible();
   await phone.tap('R$ 154,90');
   await expect(phone.text('Entrou: Visita técnica.')).toBeVisible();
@@ -48,8 +48,8 @@ test('the list opens on Overdue, oldest first, and the detail explains the fees'
   const { amountCents, amountDueCents } = provider.readInvoice(contract);
   await phone.openTab('Faturas');
   await expect(phone.button('Vencida')).toHaveText([
-    /há [56]\d dias/,
-    /há [23]\d dias/,
+    /há\s[56]\d\sdias/,
+    /há\s[23]\d\sdias/,
   ]);
   await phone.button('Vencida').first().click();
   const fees = ((amountDueCents - amountCents) / 100)

@@ -121,8 +121,13 @@ test('a contract that leaves its holder leaves the phone, with its data', async 
   await phone.signIn(LOGINS.twoProviders);
   await phone.addProvider(LOGINS.twoProviders, 'vale-net');
   await expect(phone.text(/^Vencida há/)).toBeVisible();
+  await phone.set({ foreground: false });
   await provider.removeContract(LOGINS.twoProviders.contracts[1]);
-  await phone.launch();
+  await phone.set({ foreground: true });
+  await expect(
+    phone.text('O acesso a um contrato com Vale Net terminou'),
+  ).toBeVisible();
+  await phone.answer('Entendi');
   await expect(phone.button('Trocar de contrato')).toContainText(
     'Serra Azul Fibra',
   );

@@ -1,6 +1,7 @@
 import { startsAsPdf } from '@lampejo/domain/pdf';
 import { contractFolder } from '../store/contractKey';
 import { selectLink } from '../store/links';
+import { isNoAnswer } from './http';
 import { transfer } from './transfer';
 
 export const PDF = 'application/pdf';
@@ -13,7 +14,7 @@ const fileAt = (uri, { path, mimeType }) => ({
  * Saves the contract's file from `url` at `path` in its folder. Resolves to
  * `{file: {uri, name, mimeType}}` or `{error}`.
  */
-export const download =
+const download =
   ({ contract, url, path, mimeType }) =>
   async (dispatch, getState, { services }) => {
     const { data, error } = await dispatch(
@@ -34,12 +35,24 @@ export const download =
       );
   };
 
-/** As `download`, for a file that never changes: a copy already on the phone will do. */
-export const obtainFile =
+const savedFile =
   source =>
   async (dispatch, getState, { services }) => {
     const uri = await services.files
       .locate(contractFolder(source.contract) + source.path)
       .catch(() => null);
-    return uri ? fileAt(uri, source) : dispatch(download(source));
+    return uri && fileAt(uri, source);
   };
+
+/** As `download`, for a file that never changes: a copy already on the phone will do. */
+export const obtainFile = source => async dispatch =>
+  (await dispatch(savedFile(source))) ?? dispatch(download(source));
+
+/** As `download`, but the last copy will do when no new one can be reached. */
+export const downloadOrSaved = source => async dispatch => {
+  const outcome = await dispatch(download(source));
+  return (
+    (isNoAnswer(outcome.error) && (await dispatch(savedFile(source)))) ||
+    outcome
+  );
+};

@@ -3,6 +3,12 @@ import axios from 'axios';
 export const TIMEOUT_MS = 15_000;
 const CODE_OF_FAULT = { ETIMEDOUT: 'timeout', ERR_CANCELED: 'cancelled' };
 
+/** Whether an error means that nobody answered, and not that the call was refused. */
+export const isNoAnswer = error =>
+  ['offline', 'timeout', 'provider_unavailable', 'internal'].includes(
+    error?.code,
+  );
+
 function parseJson(data) {
   try {
     // The error to a download arrives as bytes. Only its ASCII code is used.

@@ -1,4 +1,4 @@
-import { offlineChanged } from '../store/device';
+import { offlineChanged, revokingProviderChanged } from '../store/device';
 import { expireLink, selectLink, unlinkContracts } from '../store/links';
 
 export const keychainFault = () => ({ error: { code: 'keychain' } });
@@ -24,6 +24,7 @@ export const heedSessionEnd = (link, error) => async (dispatch, getState) => {
     await dispatch(expireLink(link));
   } else if (error?.code === 'session_revoked') {
     await dispatch(unlinkContracts([link]));
+    dispatch(revokingProviderChanged(link.provider.name));
   }
 };
 

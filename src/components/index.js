@@ -50,4 +50,5 @@ export * from './states/LoadFailure';
 export * from './states/OutdatedBanner';
 export * from './states/RefreshLine';
 export * from './states/RetryButton';
+export * from './states/SignInButton';
 export * from './states/Skeleton';

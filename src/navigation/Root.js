@@ -1,14 +1,13 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import { toastError } from '../components';
 import { palette } from '../constants';
 import { Launch, UnreadableData } from '../screens/Access';
 import { ActiveContract } from '../store/ActiveContract';
-import { selectCannotSave, selectSavedData } from '../store/device';
-import { selectActiveLink } from '../store/links';
+import { selectSavedData } from '../store/device';
+import { selectActiveKey, selectActiveLink } from '../store/links';
 import { SignedInStack, SignedOutStack } from './Stacks';
+import { useSetbacks } from './useSetbacks';
 
 const theme = {
   ...DefaultTheme,
@@ -18,13 +17,8 @@ const theme = {
 export function Root() {
   const savedData = useSelector(selectSavedData);
   const link = useSelector(selectActiveLink);
-  const cannotSave = useSelector(selectCannotSave);
-
-  useEffect(() => {
-    if (cannotSave) {
-      toastError({ code: 'storage' });
-    }
-  }, [cannotSave]);
+  const activeKey = useSelector(selectActiveKey);
+  useSetbacks();
 
   if (savedData !== 'ready') {
     return savedData === 'reading' ? <Launch /> : <UnreadableData />;
@@ -33,7 +27,7 @@ export function Root() {
     <BottomSheetModalProvider>
       {/* Each contract gets new screens, so nothing typed or shown carries over. */}
       <NavigationContainer
-        key={link?.tokenId}
+        key={activeKey}
         theme={theme}
         documentTitle={{ enabled: false }}
       >

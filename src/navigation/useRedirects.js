@@ -1,14 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { accessScreens } from '../screens/Access';
 import { useLink } from '../store/ActiveContract';
 import { destinationReached, selectDestination } from '../store/destination';
 
-/** Follows what moves the subscriber from outside a screen: an expired token, or `openScreen`. */
+/** Follows what moves the subscriber from outside a screen: a token that expires or is renewed, or `openScreen`. */
 export function useRedirects() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { expired } = useLink();
+  const { expired, tokenId } = useLink();
+  const lastTokenId = useRef(tokenId);
   const destination = useSelector(selectDestination);
 
   useEffect(() => {
@@ -16,6 +18,23 @@ export function useRedirects() {
       navigation.navigate('SignInAgain');
     }
   }, [expired, navigation]);
+
+  // A sign-in that keeps this contract active returns to where it was asked for.
+  useEffect(() => {
+    if (tokenId !== lastTokenId.current) {
+      lastTokenId.current = tokenId;
+      navigation.dispatch(state => {
+        const routes = state.routes.filter(
+          ({ name }) => !(name in accessScreens) && name !== 'SignInAgain',
+        );
+        return CommonActions.reset({
+          ...state,
+          routes,
+          index: routes.length - 1,
+        });
+      });
+    }
+  }, [tokenId, navigation]);
 
   useEffect(() => {
     if (destination) {

@@ -1,4 +1,4 @@
-import { sortInvoices } from '@lampejo/domain/invoices';
+import { shownCents, sortInvoices } from '@lampejo/domain/invoices';
 import { needsPix, usablePix } from '@lampejo/domain/payment-codes';
 import { createSelector } from '@reduxjs/toolkit';
 import { fetchNow, refresh } from '../api/api';
@@ -14,9 +14,25 @@ export const paidMarksRecord = contractRecord('paidMarks', {});
 export const selectInvoiceAnswer = (state, contract) =>
   invoicesApi.endpoints.getInvoices.select(contractIds(contract))(state).data;
 
+/** Whether an unpaid bill still calls for money, as far as this phone knows. */
+export const isOwed = invoice =>
+  !invoice.markedPaidAt && shownCents(invoice) > 0;
+
+function toBills(invoices, marks, today) {
+  const withMark = invoice =>
+    marks[invoice.invoiceId]
+      ? { ...invoice, markedPaidAt: marks[invoice.invoiceId] }
+      : invoice;
+  const bills = sortInvoices(today, invoices.map(withMark));
+  return {
+    ...bills,
+    next: bills.overdue.find(isOwed) ?? bills.unpaid.find(shownCents),
+  };
+}
+
 /**
- * A contract's invoices grouped by today's status (see `sortInvoices`), or
- * undefined before the first list. A bill marked as paid has `markedPaidAt`.
+ * A contract's invoices grouped by today's status (see `sortInvoices`) with the
+ * `next` to pay, or undefined before the first list. A bill marked as paid has `markedPaidAt`.
  */
 export const selectBills = createSelector(
   [
@@ -24,16 +40,7 @@ export const selectBills = createSelector(
     paidMarksRecord.select,
     selectToday,
   ],
-  (invoices, marks, today) =>
-    invoices &&
-    sortInvoices(
-      today,
-      invoices.map(invoice =>
-        marks[invoice.invoiceId]
-          ? { ...invoice, markedPaidAt: marks[invoice.invoiceId] }
-          : invoice,
-      ),
-    ),
+  (invoices, marks, today) => invoices && toBills(invoices, marks, today),
 );
 
 export const markAsPaid = (contract, { invoiceId }, marked) =>

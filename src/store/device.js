@@ -12,6 +12,7 @@ const slice = createSlice({
   initialState: () => ({
     savedData: 'reading',
     cannotSave: false,
+    revokingProvider: null,
     foreground: false,
     // Judged by our own requests: a suspended line reaches us but not the internet.
     offline: false,
@@ -23,6 +24,7 @@ const slice = createSlice({
     foregroundChanged: setting('foreground'),
     offlineChanged: setting('offline'),
     networkTypeChanged: setting('networkType'),
+    revokingProviderChanged: setting('revokingProvider'),
     dayChanged: setting('today'),
     saveFailed(device) {
       device.cannotSave = true;
@@ -32,6 +34,8 @@ const slice = createSlice({
     /** 'reading', 'ready' or 'unreadable'. */
     selectSavedData: device => device.savedData,
     selectCannotSave: device => device.cannotSave,
+    /** The provider's name, from losing a contract there until the subscriber has been told. */
+    selectRevokingProvider: device => device.revokingProvider,
     selectForeground: device => device.foreground,
     selectOffline: device => device.offline,
     selectNetworkType: device => device.networkType,
@@ -47,6 +51,7 @@ export const {
   networkTypeChanged,
   dayChanged,
   saveFailed,
+  revokingProviderChanged,
 } = slice.actions;
 export const {
   selectSavedData,
@@ -55,4 +60,5 @@ export const {
   selectOffline,
   selectNetworkType,
   selectToday,
+  selectRevokingProvider,
 } = slice.selectors;

@@ -6,9 +6,9 @@ import { contractRecord } from './contractRecord';
 /** Unsent messages by draft id, each `{subject, body, invoiceId, attachments, idempotencyKey}`. */
 const draftsRecord = contractRecord('drafts', {});
 
-/** Each thread has a draft, as do each bill's new ticket and one other new ticket. */
-export const draftIdFor = ({ ticketId, invoiceId = '' } = {}) =>
-  ticketId ? `reply:${ticketId}` : `new:${invoiceId}`;
+/** Each thread has a draft, as do each kind of ticket `about` a bill, and one other new ticket. */
+export const draftIdFor = ({ ticketId, invoiceId = '', about = '' } = {}) =>
+  ticketId ? `reply:${ticketId}` : `new:${about}:${invoiceId}`;
 
 export const selectDraft = (state, contract, draftId) =>
   draftsRecord.select(state, contract)[draftId];

@@ -1,6 +1,7 @@
 import { isUnpaid } from '@lampejo/domain/invoices';
 import { t } from 'i18next';
-import { monthName } from '../utils/dateText';
+import { fetchNow } from '../api/api';
+import { monthText } from '../utils/dateText';
 import { senderName } from '../utils/names';
 import { contractRecord } from './contractRecord';
 import { selectForeground } from './device';
@@ -14,8 +15,15 @@ export const TRIP_TO_BANK_MS = 30 * 60_000;
  */
 export const lastCopyRecord = contractRecord('lastCopy', null);
 
-export const noteCopy = (contract, { invoiceId }) =>
-  lastCopyRecord.update(contract, () => ({ invoiceId, at: Date.now() }));
+/** Also asks at once whether the bill is still open, before anyone could have paid it. */
+export const noteCopy =
+  (contract, { invoiceId }) =>
+  dispatch => {
+    dispatch(
+      lastCopyRecord.update(contract, () => ({ invoiceId, at: Date.now() })),
+    );
+    dispatch(fetchNow('getInvoices', contract));
+  };
 
 export const forgetCopy = contract =>
   lastCopyRecord.update(contract, () => null);
@@ -30,7 +38,7 @@ export function warningAbout({ status, paidAt, referenceMonth }, copy) {
     : {
         title: t(`paying.settled.${status}Title`),
         body: t(`paying.settled.${status}Message`, {
-          month: monthName(referenceMonth),
+          month: monthText(referenceMonth),
         }),
       };
 }

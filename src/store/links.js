@@ -3,6 +3,7 @@ import {
   contractFolder,
   contractForgotten,
   contractIds,
+  contractKey,
   isSameContract,
 } from './contractKey';
 import { deviceRecord } from './records';
@@ -20,6 +21,12 @@ export const selectLink = (state, contract) =>
 
 export const selectActiveLink = state =>
   selectLink(state, linksRecord.select(state).active) ?? selectLinks(state)[0];
+
+/** Changes with the active contract or its holder, and not with a new token. */
+export function selectActiveKey(state) {
+  const link = selectActiveLink(state);
+  return link && `${contractKey(link)}:${link.accountId}`;
+}
 
 /** One text that changes with every sign-in and sign-out. */
 export const selectTokenIds = state =>

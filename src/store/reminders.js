@@ -2,7 +2,7 @@ import { planReminders } from '@lampejo/domain/reminders';
 import { t } from 'i18next';
 import { monthName } from '../utils/dateText';
 import { senderName } from '../utils/names';
-import { selectBills } from './bills';
+import { isOwed, selectBills } from './bills';
 import { contractIds, contractKey } from './contractKey';
 import { selectSavedData } from './device';
 import { selectLinks } from './links';
@@ -32,7 +32,7 @@ export function selectReminders(state) {
   const links = categoriesRecord.select(state).due ? selectLinks(state) : [];
   const bills = links.flatMap(link =>
     (selectBills(state, link)?.unpaid ?? [])
-      .filter(bill => !bill.markedPaidAt)
+      .filter(isOwed)
       .map(bill => ({ ...bill, link })),
   );
   return planReminders(bills, Date.now()).map(reminder =>

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { t } from 'i18next';
 
+const HALF_YEAR_MS = 180 * 24 * 3_600_000;
 const NEARBY_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 // Days and months are YYYY-MM-DD and YYYY-MM texts, which no time zone can shift.
@@ -15,6 +16,17 @@ export const shortDay = day => fullDay(day).slice(0, 5);
 /** "janeiro" */
 export const monthName = month =>
   t(`common.months.${Number(month.slice(5, 7)) - 1}`);
+
+/** "janeiro", or "janeiro de 2026" when it is far enough to be taken for another. */
+export function monthText(month) {
+  const isNear = Math.abs(Date.parse(month) - Date.now()) < HALF_YEAR_MS;
+  return isNear
+    ? monthName(month)
+    : t('invoices.monthOfYear', {
+        month: monthName(month),
+        year: month.slice(0, 4),
+      });
+}
 
 // Instants are shown on the phone's own clock.
 

@@ -26,16 +26,32 @@ export const initialsOf = name =>
     .join('')
     .toUpperCase();
 
-/** What tells a contract from the holder's others. */
-export const placeOf = link =>
-  link.address || t('common.contractNumber', { contractId: link.contractId });
+// About as much of an address as a narrow screen shows.
+const VISIBLE_CHARACTERS = 24;
+const visiblePlace = ({ providerId, address }) =>
+  providerId + address?.slice(0, VISIBLE_CHARACTERS);
+
+/** What tells a contract from the others at its provider: its address, or its number where that will not do. */
+export function placeOf(link, links) {
+  const { address, contractId } = link;
+  const alike = links.filter(
+    other => visiblePlace(other) === visiblePlace(link),
+  );
+  if (address && alike.length < 2) {
+    return address;
+  }
+  return t(address ? 'common.numberedPlace' : 'common.contractNumber', {
+    contractId,
+    address,
+  });
+}
 
 /** The provider and the place, for a phone with several contracts. Undefined with just one. */
 export const contractName = (link, links) =>
   links.length > 1
     ? t('common.contractOf', {
         provider: link.provider.name,
-        place: placeOf(link),
+        place: placeOf(link, links),
       })
     : undefined;
 

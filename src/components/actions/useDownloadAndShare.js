@@ -1,13 +1,12 @@
 import { useDispatch } from 'react-redux';
-import { download } from '../../api/download';
 import { useServices } from '../../services';
 import { useContract } from '../../store/ActiveContract';
 import { toastError } from '../overlays/toast';
 
 export const toastShareFailure = () => toastError({ code: 'share' });
 
-/** Returns a function that saves `{url, path, mimeType}` and hands it to the share sheet. */
-export function useDownloadAndShare(fetchFile = download) {
+/** Returns a function that gets `{url, path, mimeType}` through `fetchFile` and hands it to the share sheet. */
+export function useDownloadAndShare(fetchFile) {
   const dispatch = useDispatch();
   const contract = useContract();
   const { share } = useServices();

@@ -1,4 +1,5 @@
 import { formatCents } from '@lampejo/domain/money';
+import { StyleSheet } from 'react-native';
 import { palette } from '../../constants';
 import { Text } from './Text';
 
@@ -10,6 +11,7 @@ export function Amount({ cents, currencyColor = palette.spark }) {
       color={palette.paper}
       numberOfLines={1}
       adjustsFontSizeToFit
+      style={styles.amount}
     >
       <Text variant="currency" color={currencyColor}>
         R${' '}
@@ -18,3 +20,7 @@ export function Amount({ cents, currencyColor = palette.spark }) {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { flexShrink: 1 },
+});

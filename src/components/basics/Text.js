@@ -1,8 +1,8 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { palette, typography } from '../../constants';
 
-// Large type is already easy to read, and at 200% a figure would not fit a line.
-const maxScale = ({ fontSize }) => (fontSize >= 22 ? 1.3 : 2);
+// Body text doubles. Larger type grows less, so that a figure still fits its line.
+const maxScale = ({ fontSize }) => Math.min(2, Math.max(1.3, 32 / fontSize));
 
 export function Text({
   variant = 'body',

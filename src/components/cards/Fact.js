@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.snug,
   },
   value: { flexDirection: 'row', alignItems: 'center', gap: space.snug },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, maxWidth: '100%' },
 });

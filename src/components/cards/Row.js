@@ -17,6 +17,7 @@ const NARROWEST_TEXT = 112;
 /**
  * A tinted icon (or `leading`), a title over its `detail` lines, and `trailing`.
  * With `onPress` it is a button, and ends in a chevron unless `trailing` is given.
+ * `brief` cuts long text short.
  */
 export function Row({
   icon,
@@ -26,6 +27,7 @@ export function Row({
   titleColor,
   detail,
   trailing,
+  brief,
   onPress,
   ...props
 }) {
@@ -42,14 +44,19 @@ export function Row({
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: NARROWEST_TEXT * fontScale }]}>
-          <Text variant="strong" color={titleColor}>
+          <Text variant="strong" color={titleColor} numberOfLines={brief && 2}>
             {title}
           </Text>
           {[detail]
             .flat()
             .filter(Boolean)
             .map((line, index) => (
-              <Text key={index} variant="small" color={palette.quiet}>
+              <Text
+                key={index}
+                variant="small"
+                color={palette.quiet}
+                numberOfLines={brief && 1}
+              >
                 {line}
               </Text>
             ))}

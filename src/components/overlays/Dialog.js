@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { palette, radius, space, tones } from '../../constants';
 import { useServices } from '../../services';
+import { at, useNow } from '../../utils/useNow';
 import { useAnnouncement } from '../actions/useAnnouncement';
 import { IconTile } from '../basics/IconTile';
 import { Text } from '../basics/Text';
@@ -18,6 +19,8 @@ import { Entrance } from '../motion/Entrance';
 
 // Two longer labels would wrap side by side, so they go one above the other.
 const SHORT_LABEL = 13;
+// The second half of a double tap must not answer the question that the first half asked.
+const DOUBLE_TAP_MS = 400;
 
 /** Without `cancelLabel` it only informs. `content` goes under the message. */
 export function Dialog({
@@ -40,6 +43,9 @@ export function Dialog({
     return backButton.intercept(() => onBack());
   }, [backButton]);
   useAnnouncement(`${title}. ${message}`);
+
+  const [armedAt] = useState(Date.now() + DOUBLE_TAP_MS);
+  const armed = useNow(at(armedAt)) >= armedAt;
 
   const destructive = tone === 'bad' && Boolean(cancelLabel);
   const confirm = (
@@ -105,6 +111,7 @@ export function Dialog({
           </View>
         </Entrance>
       </ScrollView>
+      {!armed && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,6 +1,16 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
+import uuid from 'react-native-uuid';
+import { useSelector } from 'react-redux';
 import { palette } from '../../constants';
+import { selectActiveKey } from '../../store/links';
 import { Dialog } from './Dialog';
 
 const AskContext = createContext();
@@ -16,30 +26,41 @@ export const useAsk = () => useContext(AskContext);
  * Modal, which on iOS would take a share sheet opened by its answer down with it.
  */
 export function DialogHost({ children }) {
-  const [[question], setQuestions] = useState([]);
+  const [questions, setQuestions] = useState([]);
+  const [shown] = questions;
   const ask = useCallback(
     props =>
-      new Promise(resolve =>
-        setQuestions(waiting => [...waiting, { props, resolve }]),
-      ),
+      new Promise(resolve => {
+        const question = { key: uuid.v4(), props, resolve };
+        setQuestions(waiting => [...waiting, question]);
+      }),
     [],
   );
 
-  function answer(value) {
+  function answer(question, value) {
     setQuestions(waiting => waiting.filter(other => other !== question));
     question.resolve(value);
   }
 
+  // A notification can switch contracts under a question that was about the last one.
+  const activeKey = useSelector(selectActiveKey);
+  const dismissAll = useEffectEvent(() =>
+    questions.forEach(question => answer(question, null)),
+  );
+  useEffect(() => () => dismissAll(), [activeKey]);
+
   return (
     <AskContext value={ask}>
-      <View
-        aria-hidden={Boolean(question)}
-        collapsable={false}
-        style={styles.app}
-      >
+      <View aria-hidden={Boolean(shown)} collapsable={false} style={styles.app}>
         {children}
       </View>
-      {question && <Dialog {...question.props} onAnswer={answer} />}
+      {shown && (
+        <Dialog
+          key={shown.key}
+          {...shown.props}
+          onAnswer={value => answer(shown, value)}
+        />
+      )}
     </AskContext>
   );
 }

@@ -1,17 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useLink } from '../../store/ActiveContract';
 import { selectNetworkType, selectOffline } from '../../store/device';
 import { momentText } from '../../utils/dateText';
 import { Callout } from '../cards/Callout';
 import { IconButton } from '../controls/IconButton';
-import { RetryButton } from './RetryButton';
+import { SignInButton } from './SignInButton';
 
 /** Why a query's data is not live, as a key under common.outdated, or undefined when it is. */
 export function useOutdatedCause({ data, error }) {
   const offline = useSelector(selectOffline);
+  const { expired } = useLink();
   const noNetwork = useSelector(selectNetworkType) === 'none';
   if (offline) {
     return noNetwork ? 'noNetwork' : 'offline';
+  }
+  if (expired) {
+    return 'session_expired';
   }
   return error?.code ?? (data?.stale ? 'provider_unavailable' : undefined);
 }
@@ -38,7 +43,7 @@ export function OutdatedBanner({ query }) {
       }
       action={
         expired ? (
-          <RetryButton query={query} compact />
+          <SignInButton compact />
         ) : (
           <IconButton
             icon="refresh"

@@ -91,7 +91,7 @@ export function PasswordForm({ provider, onSubmit }) {
           tone="bad"
           icon="lock-clock"
           lead={t('access.signIn.locked')}
-          text={t('access.signIn.lockedFor', { time: timeLeft })}
+          text={t('access.signIn.lockedFor', timeLeft)}
         />
       )}
       {failure && (

@@ -41,7 +41,7 @@ export function Home() {
       }
     >
       <ListCaveats query={query} />
-      <ServiceStanding bills={bills} />
+      <ServiceStanding bills={bills} incomplete={query.data?.incomplete} />
       <OutageCard />
       <ConnectionCard />
       <Shortcuts bills={bills} />

@@ -9,18 +9,21 @@ import {
   Text,
 } from '../../components';
 import { palette, size, space, tones } from '../../constants';
+import { isOwed } from '../../store/bills';
+import { fullDay } from '../../utils/dateText';
 import { errorText } from '../../utils/errorText';
-import { BillHero } from '../Invoices';
+import { BillHero, useListDay } from '../Invoices';
 
 const NO_BILL = {
   allPaid: { icon: 'check-decagram', tone: 'good' },
   none: { icon: 'receipt-text-outline', tone: 'brand' },
+  old: { icon: 'history', tone: 'neutral' },
   unsure: { icon: 'alert-outline', tone: 'caution' },
 };
 
-function noBillReason({ invoices, incomplete }) {
-  if (incomplete) {
-    return 'unsure';
+function noBillReason({ invoices, incomplete }, listDay) {
+  if (incomplete || listDay) {
+    return incomplete ? 'unsure' : 'old';
   }
   return invoices.length > 0 ? 'allPaid' : 'none';
 }
@@ -47,23 +50,26 @@ function Statement({ icon, tone, title, message, children }) {
 /** The bill to pay next, or the reason that there is none. A failure never reads as "nothing to pay". */
 export function NextBill({ query, bills }) {
   const { t } = useTranslation();
+  const listDay = useListDay();
 
-  if (bills?.unpaid.length > 0) {
-    const count = bills.overdue.length - 1;
+  if (bills?.next) {
+    const count = bills.overdue.filter(isOwed).length - 1;
     return (
       <BillHero
-        withQr
-        invoice={bills.unpaid[0]}
+        summary
+        invoice={bills.next}
         remark={count > 0 && t('home.moreOverdue', { count })}
       />
     );
   }
   if (bills) {
-    const reason = noBillReason(query.data);
+    const reason = noBillReason(query.data, listDay);
     return (
       <Statement
         {...NO_BILL[reason]}
-        title={t(`home.noBill.${reason}.title`)}
+        title={t(`home.noBill.${reason}.title`, {
+          date: listDay && fullDay(listDay),
+        })}
         message={t(`home.noBill.${reason}.message`)}
       />
     );

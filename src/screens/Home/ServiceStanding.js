@@ -7,7 +7,7 @@ import { fullDay } from '../../utils/dateText';
 import { TrustUnlockButton } from '../Invoices';
 
 /** Says when service is cut, slowed or on loan, and what brings it back. */
-export function ServiceStanding({ bills }) {
+export function ServiceStanding({ bills, incomplete }) {
   const { t } = useTranslation();
   const link = useLink();
   const { state, trustUnlock } = link;
@@ -15,7 +15,9 @@ export function ServiceStanding({ bills }) {
 
   if (isBlocked(link)) {
     const advice =
-      bills && !owing ? ['askProvider'] : ['payToRestore', 'useMobileData'];
+      bills && !incomplete && !owing
+        ? ['askProvider']
+        : ['payToRestore', 'useMobileData'];
     return (
       <RowCard
         icon={state === 'suspended' ? 'lock-outline' : 'speedometer-slow'}

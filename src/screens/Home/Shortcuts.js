@@ -15,7 +15,7 @@ import { useSlip } from '../Invoices';
 
 function Shortcut({ icon, name, onPress }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const [press, running] = useSingleRun(onPress);
   return (
     <Tappable
@@ -24,7 +24,7 @@ function Shortcut({ icon, name, onPress }) {
       style={[styles.shortcut, fontScale > 1.3 && styles.wide]}
     >
       <IconTile icon={running ? 'timer-sand' : icon} size={48} />
-      <Text variant="small" centered>
+      <Text variant={width < 360 ? 'caption' : 'small'} centered>
         {t(`home.shortcuts.${name}`)}
       </Text>
     </Tappable>
@@ -39,9 +39,7 @@ export function Shortcuts({ bills }) {
 
   // With no bill to pay, the list says why and has the older slips.
   const secondCopy = () =>
-    bills?.unpaid.length > 0
-      ? downloadSlip(bills.unpaid[0])
-      : navigate('Invoices');
+    bills?.next ? downloadSlip(bills.next) : navigate('Invoices');
 
   return (
     <>

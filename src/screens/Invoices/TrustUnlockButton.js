@@ -6,6 +6,7 @@ import { useTrustUnlockMutation } from '../../api/contract';
 import {
   Badge,
   Button,
+  SignInButton,
   toast,
   toastError,
   useAsk,
@@ -23,7 +24,10 @@ export function TrustUnlockButton({ onUnlocked, ...props }) {
   const contract = useContract();
   const contractName = useContractName();
   const today = useSelector(selectToday);
-  const { days } = useLink().trustUnlock;
+  const {
+    expired,
+    trustUnlock: { days },
+  } = useLink();
   const [unlock, { isLoading }] = useTrustUnlockMutation();
   const label = t('home.unlock.action', { count: days });
 
@@ -62,7 +66,9 @@ export function TrustUnlockButton({ onUnlocked, ...props }) {
     }
   }
 
-  return (
+  return expired ? (
+    <SignInButton {...props} />
+  ) : (
     <Button
       icon="lock-open-variant-outline"
       label={label}

@@ -7,6 +7,6 @@ export { PaymentWatch } from './paying/PaymentWatch';
 export { useSlip } from './paying/useSlip';
 export { ListCaveats } from './ListCaveats';
 export { TrustUnlockButton } from './TrustUnlockButton';
-export { useBills, useSavedBills } from './useBills';
+export { useBills, useListDay, useSavedBills } from './useBills';
 
 export const invoiceScreens = { InvoiceDetail, PixQr };

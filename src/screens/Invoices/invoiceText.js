@@ -2,7 +2,7 @@ import { billingDay, daysBetween } from '@lampejo/domain/dates';
 import { isUnpaid } from '@lampejo/domain/invoices';
 import { formatMoney } from '@lampejo/domain/money';
 import { t } from 'i18next';
-import { monthName, shortDay } from '../../utils/dateText';
+import { monthName, monthText, shortDay } from '../../utils/dateText';
 import { capitalized } from '../../utils/names';
 
 const LOOKS = {
@@ -22,7 +22,7 @@ export function lookOf(invoice) {
 
 /** "Fatura de janeiro" */
 export const invoiceTitle = invoice =>
-  t('invoices.invoiceOf', { month: monthName(invoice.referenceMonth) });
+  t('invoices.invoiceOf', { month: monthText(invoice.referenceMonth) });
 
 /** "Janeiro de 2027" */
 export const monthOfYear = month =>

@@ -22,8 +22,8 @@ export const findBill = (bills, invoiceId) =>
     invoice => invoice.invoiceId === invoiceId,
   );
 
-/** The day that the provider's fees were worked out for, when that is not today. */
-export function useFeesDay() {
+/** The day that the list, and so its fees, came from the provider, when that is not today. */
+export function useListDay() {
   const contract = useContract();
   const fetchedAt = useSelector(
     state => selectInvoiceAnswer(state, contract)?.fetchedAt,

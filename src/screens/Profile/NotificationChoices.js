@@ -1,5 +1,4 @@
 import { NOTICE_CATEGORIES } from '@lampejo/domain/notices';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -13,20 +12,12 @@ import {
 import { useServices } from '../../services';
 import { categoriesRecord, setCategory } from '../../store/pushRegistration';
 import { errorText } from '../../utils/errorText';
-import { useInView } from '../../utils/useInView';
+import { useNotificationsAllowed } from '../../utils/useNotificationsAllowed';
 
 function PermissionBanner() {
   const { t } = useTranslation();
   const { notifications } = useServices();
-  const inView = useInView();
-  const [allowed, setAllowed] = useState(true);
-
-  // Read again on each return, since it is changed in the system's settings.
-  useEffect(() => {
-    notifications.isAllowed().then(setAllowed);
-  }, [inView, notifications]);
-
-  return allowed ? null : (
+  return useNotificationsAllowed() ? null : (
     <RowCard
       icon="bell-off-outline"
       tone="caution"

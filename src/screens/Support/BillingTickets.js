@@ -24,6 +24,7 @@ export function BillingTicketButton({ invoice, about }) {
         navigation.navigate('NewTicket', {
           subject: 'billing',
           invoiceId: invoice.invoiceId,
+          about,
           body,
         })
       }

@@ -7,6 +7,7 @@ import {
   selectForeground,
   selectOffline,
 } from '../device';
+import { selectTokenIds } from '../links';
 
 /** Tracks whether the app is in front and in reach of the server, and refreshes screens on return. */
 export function followConnectivity({ services, store, watch }) {
@@ -33,6 +34,11 @@ export function followConnectivity({ services, store, watch }) {
     (_, { onFocus, onFocusLost, onOnline, onOffline }) => {
       watch(selectForeground, foreground =>
         dispatch(foreground ? onFocus() : onFocusLost()),
+      );
+      // What failed with an expired token can work with its renewal.
+      watch(
+        selectTokenIds,
+        (ids, before) => ids && before && dispatch(onOnline()),
       );
       watch(selectOffline, offline =>
         dispatch(offline ? onOffline() : onOnline()),

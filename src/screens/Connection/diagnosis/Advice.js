@@ -8,6 +8,7 @@ import { Badge, Callout, Card, Row, RowGroup, Text } from '../../../components';
 import { palette } from '../../../constants';
 import { categoriesRecord } from '../../../store/pushRegistration';
 import { outageText } from '../../../utils/outageText';
+import { useNotificationsAllowed } from '../../../utils/useNotificationsAllowed';
 
 const STEPS = { cables: Cables, restart: Restart, wait: Wait };
 
@@ -44,9 +45,9 @@ function RouterSteps() {
 }
 
 export function Advice({ report: { outcome, outage, checks } }) {
+  const wanted = useSelector(categoriesRecord.select).connection;
   const willBeTold =
-    useSelector(categoriesRecord.select).connection &&
-    checks.equipment === 'down';
+    useNotificationsAllowed() && wanted && checks.equipment === 'down';
   const words = key => t(`diagnosis.outcomes.${outcome}.${key}`);
 
   if (outcome === 'outage') {

@@ -25,7 +25,7 @@ const LOOKS = {
 const FAULT = { icon: 'close', tone: 'bad' };
 
 /** "Sem internet?": checks billing, the provider's network and the equipment, and leads to what helps. */
-export function Diagnosis() {
+export function Diagnosis({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const contract = useContract();
@@ -38,6 +38,12 @@ export function Diagnosis() {
       dispatch(diagnose(contract)).then(setReport);
     }
   }, [report, contract, dispatch]);
+
+  // Whatever was done on the next screen may have fixed it.
+  useEffect(
+    () => navigation.addListener('focus', () => setReport(undefined)),
+    [navigation],
+  );
 
   function checkAgain() {
     setEarlier(report);
@@ -72,7 +78,7 @@ export function Diagnosis() {
       </Text>
       {report ? (
         <>
-          {report.outcome !== 'phoneOffline' && (
+          {!['phoneOffline', 'expired'].includes(report.outcome) && (
             <RowGroup>
               {Object.entries(report.checks).map(([check, finding]) => (
                 <Row

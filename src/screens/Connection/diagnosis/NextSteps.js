@@ -12,7 +12,7 @@ export function NextSteps({ report, repeated, onCheckAgain }) {
   const navigation = useNavigation();
   const startTicket = useStartTicket();
   const { trustUnlock } = useLink();
-  const invoiceId = useSavedBills()?.overdue[0]?.invoiceId;
+  const invoiceId = useSavedBills()?.next?.invoiceId;
 
   const openTicket = () =>
     startTicket({
@@ -28,6 +28,7 @@ export function NextSteps({ report, repeated, onCheckAgain }) {
   ];
   const [first, second] = {
     debt: [invoiceId ? pay : again, ticketAnyway],
+    cancelled: [ticket],
     blocked: [ticket, again],
     outage: [['outcomes.outage.action', navigation.goBack], ticketAnyway],
     down: repeated ? [ticket, again] : [again, ticket],
@@ -37,6 +38,9 @@ export function NextSteps({ report, repeated, onCheckAgain }) {
     ],
     unknown: [again, ticket],
     phoneOffline: [again],
+    expired: [
+      ['outcomes.expired.action', () => navigation.navigate('SignInAgain')],
+    ],
   }[report.outcome].map(([key, onPress]) => ({
     label: t(`diagnosis.${key}`),
     onPress,

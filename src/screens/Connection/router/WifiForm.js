@@ -8,6 +8,7 @@ import {
   Card,
   Field,
   PasswordField,
+  SignInButton,
   Text,
   useFormField,
 } from '../../../components';
@@ -74,6 +75,7 @@ export function WifiForm({ current }) {
         </Text>
       </Card>
       {outcome && <Callout {...outcome.callout} spoken />}
+      <SignInButton />
       <Button
         label={t('router.save')}
         busy={saving}

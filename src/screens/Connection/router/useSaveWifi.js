@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { isNoAnswer } from '../../../api/http';
 import { saveWifi } from '../../../api/router';
 import { useAsk, useContractName } from '../../../components';
 import { useContract } from '../../../store/ActiveContract';
@@ -8,11 +9,9 @@ import { errorText } from '../../../utils/errorText';
 import { ChangeReview } from './ChangeReview';
 import { faultText, valuesOf } from './useWifiForm';
 
-// Saving often cuts the phone off before the answer comes, so these prove nothing.
-const NO_ANSWER = ['offline', 'timeout', 'provider_unavailable', 'internal'];
-
 function outcomeOf(error, ssid) {
-  if (error && !NO_ANSWER.includes(error.code)) {
+  // Saving often cuts the phone off before the answer comes, so no answer proves nothing.
+  if (error && !isNoAnswer(error)) {
     return {
       callout: {
         tone: 'bad',

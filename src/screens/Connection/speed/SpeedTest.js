@@ -39,9 +39,12 @@ function remarkOn({ status, figures, cellular }, { offline, planDownMbps }) {
       tone: 'news',
       icon: 'speedometer',
       lead: t('speed.plan', { speed: figureText('downMbps', planDownMbps) }),
-      text: t('speed.share', {
-        percent: Math.round((figures.downMbps / planDownMbps) * 100),
-      }),
+      text: t(
+        figures.downMbps < planDownMbps ? 'speed.share' : 'speed.reached',
+        {
+          percent: Math.round((figures.downMbps / planDownMbps) * 100),
+        },
+      ),
     };
   }
   return { tone: 'brand', icon: 'lightbulb-outline', text: t('speed.advice') };

@@ -52,7 +52,7 @@ export function LineHero({ line }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   halo: {
     padding: 7,
     borderRadius: radius.pill,

@@ -1,72 +1,56 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import {
-  Badge,
-  Button,
-  Field,
-  Icon,
-  ProviderLogo,
-  RowCard,
-  Text,
-} from '../../../components';
+import { useDispatch, useStore } from 'react-redux';
+import { Button, Field, Text } from '../../../components';
 import { palette, space } from '../../../constants';
 import { selectBills } from '../../../store/bills';
 import { contractKey, isSameContract } from '../../../store/contractKey';
 import { switchContract } from '../../../store/links';
-import { placeOf, plainText } from '../../../utils/names';
+import { plainText } from '../../../utils/names';
+import { ContractChoice } from './ContractChoice';
 
-function matches(search, link) {
+function matches(
+  search,
+  { provider, customerName, planName, address, contractId },
+) {
   const known = plainText(
-    [
-      link.provider.name,
-      link.customerName,
-      link.planName,
-      link.address,
-      link.contractId,
-    ].join(' '),
+    [provider.name, customerName, planName, address, contractId].join(' '),
   );
   return plainText(search)
     .split(/\W+/)
     .every(word => known.includes(word));
 }
 
-function Choice({ link, selected, onPress }) {
-  const { t } = useTranslation();
-  const count = useSelector(state => selectBills(state, link)?.overdue.length);
-  return (
-    <RowCard
-      role="radio"
-      aria-checked={selected}
-      leading={<ProviderLogo provider={link.provider} />}
-      title={link.provider.name}
-      detail={[`${link.customerName} · ${link.planName}`, placeOf(link)]}
-      trailing={
-        <View style={styles.marks}>
-          {selected && <Icon name="check-circle" />}
-          {count > 0 && (
-            <Badge tone="bad" label={t('home.switcher.overdue', { count })} />
-          )}
-          {link.expired && <Badge label={t('home.switcher.expired')} />}
-        </View>
-      }
-      onPress={onPress}
-      cardStyle={selected && styles.selected}
-    />
-  );
-}
-
 export function ContractChoices({ links, active, searchable, onAdd, onDone }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [search, setSearch] = useState('');
-  const found = links.filter(link => matches(search, link));
+  // As of opening, so that no row moves under a finger.
+  const [opening] = useState(useStore().getState);
+  const urgency = link =>
+    isSameContract(link, active)
+      ? 2
+      : Number(selectBills(opening, link)?.overdue.length > 0);
+  const found = searchable
+    ? links
+        .filter(link => matches(search, link))
+        .sort((a, b) => urgency(b) - urgency(a))
+    : links;
 
   const closingFirst = action => () => {
     onDone();
     action();
   };
+  const add = (
+    <Button
+      variant="outline"
+      icon="plus"
+      compact={searchable}
+      label={t('home.switcher.add')}
+      onPress={closingFirst(onAdd)}
+    />
+  );
 
   return (
     <>
@@ -74,22 +58,26 @@ export function ContractChoices({ links, active, searchable, onAdd, onDone }) {
         {t('home.switcher.title')}
       </Text>
       {searchable && (
-        <Field
-          pill
-          hideLabel
-          icon="magnify"
-          label={t('home.switcher.search')}
-          placeholder={t('home.switcher.searchHint')}
-          autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
-        />
+        <>
+          <Field
+            pill
+            hideLabel
+            icon="magnify"
+            label={t('home.switcher.search')}
+            placeholder={t('home.switcher.searchHint')}
+            autoCorrect={false}
+            value={search}
+            onChangeText={setSearch}
+          />
+          {search === '' && add}
+        </>
       )}
       <View role="radiogroup" style={styles.choices}>
         {found.map(link => (
-          <Choice
+          <ContractChoice
             key={contractKey(link)}
             link={link}
+            links={links}
             selected={isSameContract(link, active)}
             onPress={closingFirst(() => dispatch(switchContract(link)))}
           />
@@ -100,18 +88,11 @@ export function ContractChoices({ links, active, searchable, onAdd, onDone }) {
           {t('home.switcher.noMatch')}
         </Text>
       )}
-      <Button
-        variant="outline"
-        icon="plus"
-        label={t('home.switcher.add')}
-        onPress={closingFirst(onAdd)}
-      />
+      {!searchable && add}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   choices: { gap: space.gap },
-  marks: { alignItems: 'flex-end', gap: space.tight },
-  selected: { borderColor: palette.navy },
 });

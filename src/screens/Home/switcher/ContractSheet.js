@@ -7,10 +7,8 @@ import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
 import { palette, radius, space } from '../../../constants';
 import { useServices } from '../../../services';
-import { selectLinks } from '../../../store/links';
 import { ContractChoices } from './ContractChoices';
 
 const LONG_LIST = 6;
@@ -31,10 +29,9 @@ const Backdrop = props => (
 const Background = ({ style }) => <View style={[style, styles.background]} />;
 const Handle = () => <View style={styles.handle} />;
 
-export function ContractSheet({ ref, active, onAdd }) {
+export function ContractSheet({ ref, links, active, onAdd }) {
   const insets = useSafeAreaInsets();
   const { backButton } = useServices();
-  const links = useSelector(selectLinks);
   const [open, setOpen] = useState(false);
   const searchable = links.length >= LONG_LIST;
 

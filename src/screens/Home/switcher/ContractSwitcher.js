@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import {
   Icon,
   ProviderLogo,
@@ -11,6 +12,7 @@ import {
 } from '../../../components';
 import { palette, size, space } from '../../../constants';
 import { useLink } from '../../../store/ActiveContract';
+import { selectLinks } from '../../../store/links';
 import { firstName, placeOf } from '../../../utils/names';
 import { ContractSheet } from './ContractSheet';
 
@@ -27,6 +29,7 @@ export function ContractSwitcher() {
   const navigation = useNavigation();
   const link = useLink();
   const contractName = useContractName();
+  const links = useSelector(selectLinks);
   const sheet = useRef();
   const greeting = t(`home.greeting.${partOfDay(new Date().getHours())}`);
 
@@ -59,13 +62,14 @@ export function ContractSwitcher() {
           </View>
           {contractName && (
             <Text variant="small" color={palette.quietOnDark} numberOfLines={1}>
-              {placeOf(link)}
+              {placeOf(link, links)}
             </Text>
           )}
         </View>
       </Tappable>
       <ContractSheet
         ref={sheet}
+        links={links}
         active={link}
         onAdd={() => navigation.navigate('Identify')}
       />

@@ -30,9 +30,12 @@ function linesOf(invoice) {
     : [...parts, line(labels.total, shownCents(invoice))];
 }
 
-const describeChange = change =>
+const describeChange = (change, invoice) =>
   [
-    t('invoices.change.sentence', { change: changeInWords(change.cents) }),
+    t(
+      `invoices.change.${shownCents(invoice) === invoice.amountCents ? 'sentence' : 'withoutFees'}`,
+      { change: changeInWords(change.cents) },
+    ),
     ...['added', 'removed']
       .filter(kind => change.cents !== 0 && change[kind].length > 0)
       .map(kind =>
@@ -53,7 +56,7 @@ export function AmountBreakdown({ invoice, invoices }) {
       ))}
       {change && (
         <Text variant="small" color={palette.quiet} style={styles.change}>
-          {describeChange(change)}
+          {describeChange(change, invoice)}
         </Text>
       )}
     </RowGroup>

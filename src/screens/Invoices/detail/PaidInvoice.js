@@ -23,7 +23,7 @@ export function PaidInvoice({ invoice, bills, query, bar }) {
   const contract = useContract();
   const downloadSlip = useSlip();
   const confirmation = useRef();
-  const [next] = bills.unpaid;
+  const { next } = bills;
 
   async function shareImage() {
     const image = {

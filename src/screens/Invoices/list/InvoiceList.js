@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
-  EmptyState,
   LoadFailure,
   Page,
   RefreshLine,
@@ -11,6 +10,7 @@ import {
 import { selectToday } from '../../../store/device';
 import { ListCaveats } from '../ListCaveats';
 import { useBills } from '../useBills';
+import { EmptyTab } from './EmptyTab';
 import { InvoiceListHeader } from './InvoiceListHeader';
 import { InvoiceListLine } from './InvoiceListLine';
 import { linesOfTab } from './linesOfTab';
@@ -30,14 +30,13 @@ export function InvoiceList() {
     () => (bills ? linesOfTab[tab](bills, { today, unfolded }) : []),
     [bills, tab, today, unfolded],
   );
-  const emptiness = query.data?.invoices.length === 0 ? 'none' : tab;
 
   return (
     <Page
       masthead={
         <InvoiceListHeader
           bills={bills}
-          failed={Boolean(query.error)}
+          query={query}
           tab={tab}
           onChangeTab={chooseTab}
         />
@@ -62,16 +61,7 @@ export function InvoiceList() {
         ))}
       {bills && tab === 'paid' && <MonthlyChart paid={bills.paid} />}
       {bills && lines.length === 0 && !query.data.incomplete && (
-        <EmptyState
-          icon={
-            emptiness === 'overdue'
-              ? 'check-decagram-outline'
-              : 'receipt-text-outline'
-          }
-          tone={emptiness === 'overdue' ? 'good' : 'brand'}
-          title={t(`invoices.empty.${emptiness}.title`)}
-          message={t(`invoices.empty.${emptiness}.message`)}
-        />
+        <EmptyTab kind={query.data.invoices.length === 0 ? 'none' : tab} />
       )}
     </Page>
   );

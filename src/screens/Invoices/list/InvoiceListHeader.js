@@ -37,7 +37,7 @@ function TabTotal({ bills, tab }) {
   );
 }
 
-export function InvoiceListHeader({ bills, failed, tab, onChangeTab }) {
+export function InvoiceListHeader({ bills, query, tab, onChangeTab }) {
   const { t } = useTranslation();
   const options = TABS.map(value => ({
     value,
@@ -49,8 +49,8 @@ export function InvoiceListHeader({ bills, failed, tab, onChangeTab }) {
   return (
     <Masthead glowing>
       <TabTitle title={t('invoices.title')} />
-      {bills && <TabTotal bills={bills} tab={tab} />}
-      {!bills && !failed && (
+      {bills && !query.data.incomplete && <TabTotal bills={bills} tab={tab} />}
+      {!bills && !query.error && (
         <Skeleton>
           <Bone onDark width={120} />
           <Bone onDark width={190} height={54} />

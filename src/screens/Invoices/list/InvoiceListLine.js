@@ -5,7 +5,7 @@ import { Button, GroupTitle, Text } from '../../../components';
 import { palette } from '../../../constants';
 import { fullDay } from '../../../utils/dateText';
 import { InvoiceCard } from '../InvoiceCard';
-import { useFeesDay } from '../useBills';
+import { useListDay } from '../useBills';
 
 function Group({ title, cents }) {
   const total = cents !== undefined && (
@@ -38,7 +38,7 @@ function Fold({ later, unfolded, onFold }) {
 
 function FeesNote() {
   const { t } = useTranslation();
-  const day = useFeesDay();
+  const day = useListDay();
   return (
     <Text variant="small" color={palette.quiet} centered>
       {day

@@ -46,7 +46,7 @@ export function MonthlyChart({ paid }) {
       />
       <Text variant="small" color={palette.quiet}>
         {describe(selected)}
-        {selected.change !== null && `, ${changeInWords(selected.change)}`}
+        {selected.change !== null && ` (${changeInWords(selected.change)})`}
       </Text>
     </Card>
   );

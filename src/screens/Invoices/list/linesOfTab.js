@@ -6,7 +6,7 @@ const invoiceLines = (invoices, bills) =>
     kind: 'invoice',
     key: `invoice:${invoice.invoiceId}`,
     invoice,
-    payFirst: invoice === bills.unpaid[0],
+    payFirst: invoice === bills.next,
   }));
 
 const onlyIf = (condition, line) => (condition ? [line] : []);

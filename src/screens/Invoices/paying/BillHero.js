@@ -1,8 +1,17 @@
 import { shownCents } from '@lampejo/domain/invoices';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Amount, Badge, HeroCard, IconButton, Text } from '../../../components';
+import {
+  Amount,
+  Badge,
+  HeroCard,
+  Icon,
+  IconButton,
+  Tappable,
+  Text,
+} from '../../../components';
 import { palette, radius, size, space } from '../../../constants';
 import { selectToday } from '../../../store/device';
 import { fullDay } from '../../../utils/dateText';
@@ -12,14 +21,18 @@ import { PayButton } from './PayButton';
 import { usePix } from './usePix';
 import { useWaysToPay } from './useWaysToPay';
 
-/** An unpaid bill's figure and its one tap to pay. `remark` follows the due date. */
+/**
+ * An unpaid bill's figure and its one tap to pay. `remark` follows the due date.
+ * As a `summary` it also leads to the bill and its QR code.
+ */
 export function BillHero({
   invoice,
   label = invoiceTitle(invoice),
   remark,
-  withQr,
+  summary,
 }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useSelector(selectToday);
   const { error } = usePix(invoice);
   const { showQr } = useWaysToPay(invoice);
@@ -28,10 +41,19 @@ export function BillHero({
   const due = t(`invoices.due.${invoice.status}On`, {
     date: fullDay(invoice.dueDate),
   });
+  const Figure = summary ? Tappable : View;
+  const open = () =>
+    navigation.navigate('InvoiceDetail', { invoiceId: invoice.invoiceId });
 
   return (
     <HeroCard>
-      <View accessible>
+      <Figure
+        accessible
+        {...(summary && {
+          accessibilityHint: t('paying.openInvoice'),
+          onPress: open,
+        })}
+      >
         <View style={styles.heading}>
           <Text variant="eyebrow" color={palette.quietOnDark}>
             {label}
@@ -44,7 +66,10 @@ export function BillHero({
             })}
           />
         </View>
-        <Amount cents={shownCents(invoice)} />
+        <View style={styles.amount}>
+          <Amount cents={shownCents(invoice)} />
+          {summary && <Icon name="chevron-right" color={palette.quietOnDark} />}
+        </View>
         <Text variant="small" color={palette.quietOnDark}>
           {[due, remark, amountDate].filter(Boolean).join(' · ')}
         </Text>
@@ -53,14 +78,14 @@ export function BillHero({
             {noPixText(error)}
           </Text>
         )}
-      </View>
+      </Figure>
       <View style={styles.actions}>
         <PayButton
           invoice={invoice}
           variant={standing === 'awaiting' ? 'glass' : 'gold'}
           style={styles.pay}
         />
-        {withQr && !error && (
+        {summary && !error && (
           <IconButton
             variant="glass"
             icon="qrcode"
@@ -81,6 +106,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.tight,
+  },
+  amount: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
   },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   pay: { flex: 1 },

@@ -1,3 +1,4 @@
+import { shownCents } from '@lampejo/domain/invoices';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components';
 import { usePix } from './usePix';
@@ -14,6 +15,9 @@ export function PayButton({ invoice, unguarded, variant = 'gold', ...props }) {
   const { t } = useTranslation();
   const { error } = usePix(invoice);
   const ways = useWaysToPay(invoice, { unguarded });
+  if (shownCents(invoice) === 0) {
+    return <Button disabled label={t('paying.nothingToPay')} {...props} />;
+  }
   const fallback = ways.boleto ? 'copyBoleto' : 'downloadSlip';
   const way = error ? fallback : 'copyPix';
   return (

@@ -46,9 +46,10 @@ export function PaymentWatch() {
         title: warning.title,
         message: warning.body,
       });
-    } else if (navigation.isFocused()) {
+    }
+    if (navigation.isFocused()) {
       navigation.navigate('InvoiceDetail', { invoiceId: invoice.invoiceId });
-    } else {
+    } else if (!warning) {
       toast({ title: t('paying.receipt.title'), hint: invoiceTitle(invoice) });
     }
   });

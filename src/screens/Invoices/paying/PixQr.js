@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
 import {
   Amount,
   BackButton,
@@ -14,10 +13,10 @@ import {
   SystemBar,
   Text,
   useContractName,
+  useOutdatedCause,
 } from '../../../components';
 import { gradients, palette, space } from '../../../constants';
 import { useLink } from '../../../store/ActiveContract';
-import { selectOffline } from '../../../store/device';
 import { invoiceTitle } from '../invoiceText';
 import { findBill, useBills } from '../useBills';
 import { useAmountDateText } from './billNotes';
@@ -47,11 +46,15 @@ function Bill({ invoice }) {
 
 function Waiting({ query }) {
   const { t } = useTranslation();
-  const offline = useSelector(selectOffline);
-  const { gaveUp, restart } = useChecking('getInvoices', !offline);
-  if (offline) {
+  const outdated = useOutdatedCause(query);
+  const { gaveUp, restart } = useChecking('getInvoices', true);
+  if (outdated) {
     return (
-      <Badge onDark icon="cloud-off-outline" label={t('paying.qr.offline')} />
+      <Badge
+        onDark
+        icon="cloud-off-outline"
+        label={t('paying.qr.cannotCheck')}
+      />
     );
   }
   return gaveUp ? (

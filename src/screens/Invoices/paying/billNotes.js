@@ -2,7 +2,7 @@ import { shownCents } from '@lampejo/domain/invoices';
 import { formatMoney } from '@lampejo/domain/money';
 import { t } from 'i18next';
 import { shortDay } from '../../../utils/dateText';
-import { useFeesDay } from '../useBills';
+import { useListDay } from '../useBills';
 
 const chargesOtherAmount = ({ amountCents }, invoice) =>
   amountCents !== null && amountCents !== shownCents(invoice);
@@ -36,7 +36,7 @@ export const noPixText = ({ code }) =>
 
 /** "Valor em 05/01", when the figure is one that changes by the day and is not today's. */
 export function useAmountDateText(invoice) {
-  const day = useFeesDay();
+  const day = useListDay();
   const changesDaily =
     invoice.status === 'overdue' || shownCents(invoice) !== invoice.amountCents;
   return day && changesDaily && invoice.amountDueCents !== null

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAsk } from '../../../components';
-import { monthName } from '../../../utils/dateText';
+import { isOwed } from '../../../store/bills';
+import { monthText } from '../../../utils/dateText';
 import { useSavedBills } from '../useBills';
 
 /**
@@ -13,7 +14,7 @@ export function useSecondThought(invoice) {
   const ask = useAsk();
   const navigation = useNavigation();
   const older = useSavedBills()?.overdue.find(
-    other => other.dueDate < invoice.dueDate && !other.markedPaidAt,
+    other => other.dueDate < invoice.dueDate && isOwed(other),
   );
   const warn = question =>
     ask({
@@ -37,7 +38,7 @@ export function useSecondThought(invoice) {
         icon: 'calendar-alert',
         title: t('paying.guard.olderTitle'),
         message: t('paying.guard.olderMessage', {
-          month: monthName(older.referenceMonth),
+          month: monthText(older.referenceMonth),
         }),
         confirmLabel: t('paying.guard.seeOlder'),
       });

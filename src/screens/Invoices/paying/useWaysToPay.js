@@ -1,20 +1,24 @@
 import { judgeBoleto } from '@lampejo/domain/payment-codes';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useStore } from 'react-redux';
 import { toastError, toastShareFailure, useCopy } from '../../../components';
 import { useServices } from '../../../services';
 import { useContract } from '../../../store/ActiveContract';
 import { obtainPix } from '../../../store/bills';
+import { isSameContract } from '../../../store/contractKey';
 import { noteCopy } from '../../../store/lastCopy';
+import { selectActiveLink } from '../../../store/links';
 import { boletoCaveats, pixCaveats } from './billNotes';
 import { useSecondThought } from './useSecondThought';
 import { useSlip } from './useSlip';
 
+let latestTurn = 0;
+
 /** Everything that hands a bill's code over. `unguarded` is for a screen reached past the guard. */
 export function useWaysToPay(invoice, { unguarded } = {}) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const store = useStore();
   const navigation = useNavigation();
   const contract = useContract();
   const { share } = useServices();
@@ -27,14 +31,20 @@ export function useWaysToPay(invoice, { unguarded } = {}) {
     : undefined;
 
   const handingOver = deliver => async () => {
-    if ((unguarded || (await isSure())) && (await deliver())) {
-      dispatch(noteCopy(contract, invoice));
+    const turn = ++latestTurn;
+    const isStillWanted = () =>
+      turn === latestTurn &&
+      isSameContract(selectActiveLink(store.getState()), contract) &&
+      navigation.isFocused();
+    if ((unguarded || (await isSure())) && (await deliver(isStillWanted))) {
+      store.dispatch(noteCopy(contract, invoice));
     }
   };
 
-  const withPix = deliver => async () => {
-    const { offer, error } = await dispatch(obtainPix(contract, invoice));
-    return offer ? deliver(offer) : toastError(error);
+  // A code that comes late must not land on the clipboard under another bill.
+  const withPix = deliver => async isStillWanted => {
+    const { offer, error } = await store.dispatch(obtainPix(contract, invoice));
+    return isStillWanted() && (offer ? deliver(offer) : toastError(error));
   };
 
   const copyCode = (kind, code, caveats) =>

@@ -53,6 +53,7 @@ export function DraftFiles({
             <Row
               key={path}
               leading={<Preview path={path} mimeType={mimeType} />}
+              brief
               title={name}
               detail={bytesText(sizeBytes)}
               trailing={

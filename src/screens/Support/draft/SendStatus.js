@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Callout, Text } from '../../../components';
+import { Callout, SignInButton, Text } from '../../../components';
 import { palette, radius, space } from '../../../constants';
 import { errorText } from '../../../utils/errorText';
 import { fileFaultText } from './DraftFiles';
@@ -42,11 +42,18 @@ export function SendStatus({ draft: { sending, progress, failure, barred } }) {
         icon="alert-circle-outline"
         lead={t('support.sending.failed')}
         text={cause}
+        action={<SignInButton compact />}
         spoken
       />
     );
   }
-  return barred ? <Callout icon="cloud-off-outline" text={barred} /> : null;
+  return barred ? (
+    <Callout
+      icon="cloud-off-outline"
+      text={barred}
+      action={<SignInButton compact />}
+    />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

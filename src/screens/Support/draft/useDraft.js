@@ -16,7 +16,7 @@ export function useDraft({ ticketId, prefill, onSent }) {
   const dispatch = useDispatch();
   const store = useStore();
   const contract = useContract();
-  const draftId = draftIdFor({ ticketId, invoiceId: prefill?.invoiceId });
+  const draftId = draftIdFor({ ...prefill, ticketId });
   const barred = useReasonNotToWrite();
   const [progress, setProgress] = useState();
   const [failure, setFailure] = useState();

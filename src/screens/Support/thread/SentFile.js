@@ -52,6 +52,7 @@ export function SentFile({ attachment }) {
       <RowCard
         icon={state === 'fetching' ? 'timer-sand' : 'file-alert-outline'}
         tone="neutral"
+        brief
         title={fileName}
         detail={t(`support.files.${state}`)}
       />
@@ -70,6 +71,7 @@ export function SentFile({ attachment }) {
     <RowCard
       icon="file-pdf-box"
       tone="bad"
+      brief
       title={fileName}
       detail={bytesText(sizeBytes)}
       trailing={null}
