@@ -76,7 +76,7 @@ module.exports = [
   },
   restrict(['App.js', 'src/**'], noTooling, noPhoneModules),
   restrict(
-    ['src/{api,components,constants,services,store,utils}/**'],
+    ['src/{api,components,constants,hooks,services,store,utils}/**'],
     noTooling,
     noPhoneModules,
     noScreens,

@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { billingDay, endOfBillingDay } from '@lampejo/domain/dates';
 import { createContext } from '../server/src/context.js';
 import { migrate } from '../server/src/database/migrate.js';
 import { applyEntries } from '../server/src/directory/apply-entries.js';
@@ -78,8 +80,17 @@ function createMovableClock() {
   };
 }
 
+/** Fixtures are dated from today, so a test must not straddle the turn of the billing day. */
+async function stayClearOfMidnight() {
+  const msLeft = endOfBillingDay(billingDay(Date.now())) - Date.now();
+  if (msLeft < 60_000) {
+    await delay(msLeft);
+  }
+}
+
 /** A stack of its own for one test: a throwaway database, a movable `clock`, and the `logs`. */
 export async function startThrowawayStack(settings) {
+  await stayClearOfMidnight();
   const database = await provideDatabase();
   const clock = createMovableClock();
   const logs = [];

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { at, useNow } from '../../src/utils/useNow';
+import { at, useNow } from '../../src/hooks/useNow';
 import { setConditions, useCondition } from './conditions';
 import { press, ringDueReminders, swipeAway } from './services/notifications';
 

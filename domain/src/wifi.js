@@ -7,7 +7,7 @@ const MAX_SSID_BYTES = 32;
 export const WIFI_FIELDS = ['ssid', 'password', 'dhcpStart', 'dhcpEnd'];
 
 /** An IPv4 address in its usual form, or null. A Brazilian number pad has a comma where the dot would be. */
-export function cleanAddress(text) {
+function cleanAddress(text) {
   const parts = text.trim().split(/\s*[.,]\s*/);
   const valid =
     parts.length === 4 &&

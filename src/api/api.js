@@ -1,5 +1,4 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { contractForgotten, isSameContract } from '../store/contractKey';
 import { request } from './request';
 
 /**
@@ -10,21 +9,21 @@ export const api = createApi({
   baseQuery: (config, { dispatch, signal }) =>
     dispatch(request({ signal, ...config })),
   refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
-  refetchOnReconnect: true,
   endpoints: () => ({}),
 });
 
-/** RTK Query can only reset the whole cache, and one contract's sign-out must spare the rest. */
-export function apiReducer(state, action) {
-  if (!contractForgotten.match(action)) {
-    return api.reducer(state, action);
-  }
-  const others = Object.entries(state.queries).filter(
-    ([, query]) => !isSameContract(query.originalArgs, action.payload),
-  );
-  return { ...state, queries: Object.fromEntries(others) };
-}
+/**
+ * Makes a query hook refresh when the app returns to the front or to the network.
+ * Set on the whole API, these options would also evict every list that is not on screen.
+ */
+export const refreshedOnReturn = useQuery =>
+  function useRefreshedQuery(args, options) {
+    return useQuery(args, {
+      refetchOnFocus: true,
+      refetchOnReconnect: true,
+      ...options,
+    });
+  };
 
 /** Asks now, or joins the call in flight. Resolves to the query's `{data, error}`. */
 export const fetchNow = (endpointName, args) =>

@@ -1,9 +1,15 @@
-import { api } from './api';
+import { api, refreshedOnReturn } from './api';
 
-export const connectionApi = api.injectEndpoints({
+const { endpoints } = api.injectEndpoints({
   endpoints: build => ({
     getConnection: build.query({
+      keepUnusedDataFor: Infinity,
       query: contract => ({ contract, url: '/connection' }),
     }),
   }),
 });
+
+export const useConnectionState = endpoints.getConnection.useQueryState;
+export const useConnectionSubscription = refreshedOnReturn(
+  endpoints.getConnection.useQuerySubscription,
+);

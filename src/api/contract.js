@@ -1,5 +1,5 @@
 import { describeLink } from '../store/links';
-import { api } from './api';
+import { api, refreshedOnReturn } from './api';
 
 // The answer goes into the contract's link, which is saved and which screens read.
 const describingLink = config => ({
@@ -12,12 +12,19 @@ const describingLink = config => ({
   },
 });
 
-export const { useGetContractQuery, useTrustUnlockMutation } =
-  api.injectEndpoints({
-    endpoints: build => ({
-      getContract: build.query(describingLink({ url: '/contract' })),
-      trustUnlock: build.mutation(
-        describingLink({ method: 'POST', url: '/contract/trust-unlock' }),
-      ),
+const contractApi = api.injectEndpoints({
+  endpoints: build => ({
+    getContract: build.query({
+      ...describingLink({ url: '/contract' }),
+      keepUnusedDataFor: Infinity,
     }),
-  });
+    trustUnlock: build.mutation(
+      describingLink({ method: 'POST', url: '/contract/trust-unlock' }),
+    ),
+  }),
+});
+
+export const useGetContractQuery = refreshedOnReturn(
+  contractApi.useGetContractQuery,
+);
+export const { useTrustUnlockMutation } = contractApi;

@@ -1,8 +1,12 @@
-import { api } from './api';
+import { api, refreshedOnReturn } from './api';
 import { savedQuery } from './savedQuery';
 
-export const { useGetDeclarationsQuery } = api.injectEndpoints({
+const declarationsApi = api.injectEndpoints({
   endpoints: build => ({
     getDeclarations: build.query(savedQuery(() => '/declarations')),
   }),
 });
+
+export const useGetDeclarationsQuery = refreshedOnReturn(
+  declarationsApi.useGetDeclarationsQuery,
+);

@@ -2,7 +2,7 @@ import { shownCents } from '@lampejo/domain/invoices';
 import { usablePix } from '@lampejo/domain/payment-codes';
 import { contractRecord } from '../store/contractRecord';
 import { selectToday } from '../store/device';
-import { api } from './api';
+import { api, refreshedOnReturn } from './api';
 import { savedQuery } from './savedQuery';
 
 /** Codes that the provider made on request, by invoice id, each with the amount it was made for. */
@@ -47,4 +47,6 @@ export const invoicesApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetInvoicesQuery } = invoicesApi;
+export const useGetInvoicesQuery = refreshedOnReturn(
+  invoicesApi.useGetInvoicesQuery,
+);

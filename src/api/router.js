@@ -1,7 +1,7 @@
-import { api } from './api';
+import { api, refreshedOnReturn } from './api';
 import { request } from './request';
 
-export const { useGetWifiQuery, useGetDevicesQuery } = api.injectEndpoints({
+const routerApi = api.injectEndpoints({
   endpoints: build => ({
     getWifi: build.query({ query: contract => ({ contract, url: '/wifi' }) }),
     getDevices: build.query({
@@ -9,6 +9,11 @@ export const { useGetWifiQuery, useGetDevicesQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const useGetWifiQuery = refreshedOnReturn(routerApi.useGetWifiQuery);
+export const useGetDevicesQuery = refreshedOnReturn(
+  routerApi.useGetDevicesQuery,
+);
 
 /** Not a mutation, whose actions would carry the password through the store. Resolves to `{data}` or `{error}`. */
 export const saveWifi = (contract, changes) => async dispatch => {

@@ -1,5 +1,6 @@
+import { outranks } from '@lampejo/domain/freshness';
 import { contractFolder } from '../store/contractKey';
-import { saveFailed } from '../store/device';
+import { cannotSaveChanged } from '../store/device';
 import { selectLink } from '../store/links';
 import { api } from './api';
 
@@ -9,7 +10,7 @@ function newerOf(known, answer) {
   if (!answer.fetchedAt) {
     return { ...answer, fetchedAt: new Date().toISOString() };
   }
-  return known?.fetchedAt > answer.fetchedAt
+  return known && outranks(known, answer)
     ? { ...known, stale: answer.stale }
     : answer;
 }
@@ -45,7 +46,7 @@ export const savedQuery = urlOf => ({
         arg,
         value,
       })
-      .catch(() => dispatch(saveFailed()));
+      .catch(() => dispatch(cannotSaveChanged(true)));
     return { data: value };
   },
 });

@@ -1,4 +1,4 @@
-import { api, refresh } from './api';
+import { api, refresh, refreshedOnReturn } from './api';
 import { request } from './request';
 import { savedQuery } from './savedQuery';
 
@@ -11,7 +11,12 @@ export const ticketsApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetTicketsQuery, useGetThreadQuery } = ticketsApi;
+export const useGetTicketsQuery = refreshedOnReturn(
+  ticketsApi.useGetTicketsQuery,
+);
+export const useGetThreadQuery = refreshedOnReturn(
+  ticketsApi.useGetThreadQuery,
+);
 
 export const refreshTicket = (contract, ticketId) => dispatch =>
   Promise.all([

@@ -20,7 +20,6 @@ export const palette = {
   gilt: 'rgba(212, 176, 106, 0.4)',
   scrim: 'rgba(14, 14, 26, 0.62)',
   shade: 'rgba(14, 14, 26, 0.25)',
-  clear: 'transparent',
 };
 
 export const gradients = {
@@ -30,14 +29,22 @@ export const gradients = {
   receipt: ['#12804F', '#085334'],
 };
 
-/** What a status looks like: `ink` on its `tint`, or `onDark` on navy. */
+/** What a status looks like: `color` on its `tint`, or `onDark` on navy. */
 export const tones = {
-  good: { ink: '#0B6B43', tint: '#D9F5E4', onDark: '#5FDB9B' },
-  bad: { ink: '#B3261E', tint: '#FDE4E1', onDark: '#FF9C92' },
-  caution: { ink: '#8A4B00', tint: '#FDEFC8', onDark: palette.spark },
-  news: { ink: '#1D4ED8', tint: '#DFE9FD', onDark: '#A5C0FF' },
-  neutral: { ink: '#514E59', tint: '#EAE9E6', onDark: palette.quietOnDark },
-  brand: { ink: palette.bronze, tint: palette.sand, onDark: palette.spark },
+  good: { color: '#0B6B43', tint: '#D9F5E4', onDark: '#5FDB9B' },
+  bad: { color: '#B3261E', tint: '#FDE4E1', onDark: '#FF9C92' },
+  caution: { color: '#8A4B00', tint: '#FDEFC8', onDark: palette.spark },
+  news: { color: '#1D4ED8', tint: '#DFE9FD', onDark: '#A5C0FF' },
+  neutral: {
+    color: '#514E59',
+    tint: '#EAE9E6',
+    onDark: palette.quietOnDark,
+  },
+  brand: {
+    color: palette.bronze,
+    tint: palette.sand,
+    onDark: palette.spark,
+  },
 };
 
 /** Grounds for a provider's initials. White on each has a contrast of 4.5 or more. */

@@ -22,20 +22,22 @@ export function createPushService({ store, send, services }) {
   let handleMessage;
   let listening;
   let retry;
+  let stopped = false;
 
   // Two calls can bring the same messages, so the saved cursor decides what is new.
   const deliver = (asked, { messages, cursor }) =>
     inTurn(async () => {
       const known = feed();
-      const moves =
-        known.cursor === asked.cursor
-          ? cursor !== known.cursor
-          : cursor > known.cursor;
-      if (known.token === asked.token && moves) {
+      // With no other call in between, the server's cursor stands, even one that a restore moved back.
+      const undisturbed = known.cursor === asked.cursor;
+      if (
+        known.token === asked.token &&
+        (undisturbed || cursor > known.cursor)
+      ) {
         await Promise.all(
           messages
-            .filter(({ sequence }) => sequence > known.cursor)
-            .map(handleMessage),
+            .filter(({ sequence }) => undisturbed || sequence > known.cursor)
+            .map(message => handleMessage(message)),
         );
         await store.dispatch(
           feedRecord.update(now =>
@@ -67,7 +69,10 @@ export function createPushService({ store, send, services }) {
   }
 
   async function listen(failures = 0) {
-    stop();
+    hangUp();
+    if (stopped) {
+      return;
+    }
     listening = new AbortController();
     const { signal } = listening;
     const answered = await pull(WAIT_SECONDS, signal);
@@ -78,14 +83,14 @@ export function createPushService({ store, send, services }) {
     }
   }
 
-  function stop() {
+  function hangUp() {
     clearTimeout(retry);
     listening?.abort();
     listening = undefined;
   }
 
   async function unregister() {
-    stop();
+    hangUp();
     if (feed().token) {
       await saveFeed(null, 0);
     }
@@ -132,6 +137,10 @@ export function createPushService({ store, send, services }) {
     },
 
     unregister,
-    stop,
+
+    stop() {
+      stopped = true;
+      hangUp();
+    },
   };
 }

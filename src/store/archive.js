@@ -8,7 +8,7 @@ const VERSION = UPGRADES.length + 1;
 
 /** Versioned JSON on the phone's storage. Changes apply in the order they were asked for. */
 export function createArchive(storage) {
-  const unreadable = new Set();
+  const faults = new Map();
   const inTurn = createQueue();
 
   async function keysUnder(folder) {
@@ -33,19 +33,24 @@ export function createArchive(storage) {
     /** Every readable entry by its key. One bad entry costs no other. */
     async readAll() {
       const entries = {};
-      unreadable.clear();
+      faults.clear();
       await Promise.all(
         (await keysUnder('')).map(key =>
           read(key).then(
             value => (entries[key] = value),
-            () => unreadable.add(key),
+            error =>
+              faults.set(
+                key,
+                error instanceof SyntaxError ? 'corrupt' : 'unread',
+              ),
           ),
         ),
       );
       return entries;
     },
 
-    isUnreadable: key => unreadable.has(key),
+    /** 'corrupt', 'unread' for what a later launch or release may yet read, or undefined. */
+    faultOf: key => faults.get(key),
 
     write: (key, value) =>
       inTurn(() =>
@@ -59,7 +64,7 @@ export function createArchive(storage) {
       inTurn(async () => {
         const keys = await keysUnder(folder);
         await storage.removeMany(keys.map(key => PREFIX + key));
-        keys.forEach(key => unreadable.delete(key));
+        keys.forEach(key => faults.delete(key));
       }),
   };
 }

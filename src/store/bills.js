@@ -81,6 +81,16 @@ export const obtainPix = (contract, invoice) => async (dispatch, getState) => {
   return offer ? { offer } : { error };
 };
 
+const PIX_RETRY_MS = 60_000;
+
+/** A provider that has just refused a code is not asked again at every check. A tap still asks. */
+function wasJustRefused(state, contract, invoice) {
+  const { error, startedTimeStamp } = invoicesApi.endpoints.issuePix.select(
+    pixRequestFor(contract, invoice),
+  )(state);
+  return error?.status === 502 && Date.now() - startedTimeStamp < PIX_RETRY_MS;
+}
+
 /** Fetches the missing codes of the overdue bills and the next open one, and drops those of settled bills. */
 export const preparePixCodes = contract => async (dispatch, getState) => {
   const bills = selectBills(getState(), contract);
@@ -93,7 +103,7 @@ export const preparePixCodes = contract => async (dispatch, getState) => {
         invoice,
         selectIssuedPix(getState(), contract, invoice),
         Date.now(),
-      ),
+      ) && !wasJustRefused(getState(), contract, invoice),
   );
   const withoutSettled = byInvoice => {
     const settled = [...bills.paid, ...bills.cancelled].filter(
@@ -117,10 +127,11 @@ export const refreshAllBills =
   (freshForSeconds = 0) =>
   async (dispatch, getState) => {
     for (const contract of selectLinks(getState()).map(contractIds)) {
-      const ageMs =
-        Date.now() -
-        Date.parse(selectInvoiceAnswer(getState(), contract)?.fetchedAt);
-      if (!(Math.abs(ageMs) < freshForSeconds * 1000)) {
+      const { fetchedAt = 0 } = selectInvoiceAnswer(getState(), contract) ?? {};
+      if (
+        Math.abs(Date.now() - new Date(fetchedAt)) >=
+        freshForSeconds * 1000
+      ) {
         await dispatch(fetchNow('getInvoices', contract));
         if (selectOffline(getState())) {
           return;

@@ -1,15 +1,24 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { api, apiReducer } from '../api/api';
+import { api } from '../api/api';
+import { contractForgotten, isSameContract } from './contractKey';
 import { destinationReducer } from './destination';
 import { deviceReducer } from './device';
 import { recordsReducer } from './records';
+
+function forgetAnswers({ payload: contract }, { dispatch, getState }) {
+  Object.values(getState().api.queries)
+    .filter(({ originalArgs }) => isSameContract(originalArgs, contract))
+    .forEach(({ endpointName, originalArgs }) =>
+      dispatch(api.util.removeQueryData(endpointName, originalArgs)),
+    );
+}
 
 /** `tools` reach every thunk and endpoint as their extra argument. */
 export function createStore(tools) {
   const listeners = createListenerMiddleware({ extra: tools });
   const store = configureStore({
     reducer: {
-      api: apiReducer,
+      api: api.reducer,
       destination: destinationReducer,
       device: deviceReducer,
       records: recordsReducer,
@@ -25,6 +34,11 @@ export function createStore(tools) {
         .concat(api.middleware),
     // The default waits for a frame, and none is drawn in the background.
     enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
+  });
+
+  listeners.startListening({
+    actionCreator: contractForgotten,
+    effect: forgetAnswers,
   });
 
   return {

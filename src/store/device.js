@@ -26,9 +26,7 @@ const slice = createSlice({
     networkTypeChanged: setting('networkType'),
     revokingProviderChanged: setting('revokingProvider'),
     dayChanged: setting('today'),
-    saveFailed(device) {
-      device.cannotSave = true;
-    },
+    cannotSaveChanged: setting('cannotSave'),
   },
   selectors: {
     /** 'reading', 'ready' or 'unreadable'. */
@@ -50,7 +48,7 @@ export const {
   offlineChanged,
   networkTypeChanged,
   dayChanged,
-  saveFailed,
+  cannotSaveChanged,
   revokingProviderChanged,
 } = slice.actions;
 export const {

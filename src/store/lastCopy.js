@@ -7,7 +7,9 @@ import { contractRecord } from './contractRecord';
 import { selectForeground } from './device';
 import { selectLink, selectLinks } from './links';
 
-export const TRIP_TO_BANK_MS = 30 * 60_000;
+const TRIP_TO_BANK_MS = 30 * 60_000;
+
+export const watchedUntil = copy => (copy ? copy.at + TRIP_TO_BANK_MS : 0);
 
 /**
  * `{invoiceId, at}` for the bill whose code was last handed over, until it is
@@ -50,7 +52,7 @@ export const followCopy =
     const state = getState();
     const copy = lastCopyRecord.select(state, contract);
     const invoice =
-      Date.now() < copy?.at + TRIP_TO_BANK_MS &&
+      Date.now() < watchedUntil(copy) &&
       invoices.find(({ invoiceId }) => invoiceId === copy.invoiceId);
     if (!invoice) {
       return;

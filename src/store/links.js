@@ -1,4 +1,5 @@
 import { isBlocked } from '@lampejo/domain/contracts';
+import { outranks } from '@lampejo/domain/freshness';
 import {
   contractFolder,
   contractForgotten,
@@ -29,7 +30,7 @@ export function selectActiveKey(state) {
 }
 
 /** One text that changes with every sign-in and sign-out. */
-export const selectTokenIds = state =>
+export const selectSignIns = state =>
   selectLinks(state)
     .map(link => link.tokenId)
     .join();
@@ -51,7 +52,7 @@ export const expireLink = contract =>
 /** Takes the server's description, unless the phone already has a newer one. */
 export const describeLink = described =>
   changeLink(described, link => {
-    if (described.fetchedAt < link.fetchedAt) {
+    if (outranks(link, described)) {
       return link;
     }
     const restored = isBlocked(link) && described.state === 'active';

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { contractFolder, contractForgotten } from './contractKey';
-import { saveFailed } from './device';
+import { cannotSaveChanged } from './device';
 
 const slice = createSlice({
   name: 'records',
@@ -37,14 +37,12 @@ export function recordAt(key, initial) {
       dispatch(recordsSet({ [key]: value }));
       // What could not be read may be readable next launch, so it is never overwritten.
       const saved =
-        !archive.isUnreadable(key) &&
+        archive.faultOf(key) !== 'unread' &&
         (await archive.write(key, value).then(
           () => true,
           () => false,
         ));
-      if (!saved) {
-        dispatch(saveFailed());
-      }
+      dispatch(cannotSaveChanged(!saved));
       return saved;
     };
 

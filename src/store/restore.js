@@ -13,7 +13,7 @@ export const restore =
   async (dispatch, getState, { archive }) => {
     const entries = await archive.readAll().catch(() => null);
     // Carrying on would look like a sign-out, and hand the tokens back.
-    if (!entries || archive.isUnreadable(linksRecord.key)) {
+    if (!entries || archive.faultOf(linksRecord.key)) {
       dispatch(savedDataChanged('unreadable'));
       return;
     }

@@ -31,7 +31,13 @@ export function monthText(month) {
 // Instants are shown on the phone's own clock.
 
 /** "14:32" */
-export const clockTime = instant => lightFormat(new Date(instant), 'HH:mm');
+export const clockTime = instant => lightFormat(instant, 'HH:mm');
+
+/** "14:32:05" */
+export const exactTime = instant => lightFormat(instant, 'HH:mm:ss');
+
+/** "12/11, 14:32" */
+export const dayAndTime = instant => lightFormat(instant, 'dd/MM, HH:mm');
 
 /** "às 14:32", "ontem, às 14:32" or "em 12/11, às 14:32", with the year when it is another. */
 export function momentText(instant) {

@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   render,
   screen,
@@ -7,7 +8,7 @@ import {
 import { AccessibilityInfo } from 'react-native';
 import { fetchNow, refresh } from '../../src/api/api';
 import { CrashBoundary, Text } from '../../src/components';
-import { selectBills } from '../../src/store/bills';
+import { markAsPaid, selectBills } from '../../src/store/bills';
 import { selectOffline } from '../../src/store/device';
 import { LOGINS, setUpWorld } from '../support/world';
 
@@ -65,10 +66,32 @@ test('requests go out although the system says that there is no network', async 
 test('a call that gets no answer times out at 15 s', async () => {
   jest.useFakeTimers({ advanceTimers: true });
   world.provider.setFailure({ ...contract, mode: 'hanging' });
+  const askedAt = Date.now();
   const asking = world.dispatch(fetchNow('getConnection', contract));
   await waitFor(() => expect(world.provider.countCalls('/connection')).toBe(1));
+  const ended = asking.then(({ error }) => [error.code, Date.now() - askedAt]);
   await jest.advanceTimersByTimeAsync(15_000);
-  expect((await asking).error.code).toBe('timeout');
+  const [code, waitedMs] = await ended;
+  expect(code).toBe('timeout');
+  expect(waitedMs).toBeGreaterThanOrEqual(15_000);
+});
+
+test("Android's back button closes a question without answering it", async () => {
+  await world.dispatch(
+    markAsPaid(contract, world.provider.readInvoice(contract), true),
+  );
+  await world.launch();
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Copiar código PIX' }),
+  );
+  await screen.findByText('Você marcou esta fatura como paga');
+
+  await act(async () => world.phone.pressBack());
+  expect(screen.queryByText('Você marcou esta fatura como paga')).toBeNull();
+  expect([world.phone.clipboard, world.phone.pressBack]).toEqual([
+    '',
+    undefined,
+  ]);
 });
 
 test('a screen that throws gives way to a message and a way back', () => {

@@ -101,15 +101,19 @@ test('signing out offline clears the phone now and tells the server later', asyn
 test('a reply that lands after sign-out is not saved', async () => {
   const contract = await signedInWithBills();
   const { httpAdapter } = world.phone.services;
+  let signedOut;
   world.phone.services.httpAdapter = async config => {
     const response = await httpAdapter(config);
     if (config.url === '/invoices') {
-      await world.dispatch(unlinkContracts([contract]));
+      await (signedOut = world.dispatch(unlinkContracts([contract])));
     }
     return response;
   };
   await world.start();
   await world.dispatch(fetchNow('getInvoices', contract));
+  await signedOut;
+  await waitFor(() => expect(world.phone.keychain.size).toBe(0));
+
   expect(JSON.stringify([...world.phone.storage])).not.toContain('serra-azul');
   expect(world.select(selectBills, contract)).toBeUndefined();
 });

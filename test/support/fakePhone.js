@@ -22,14 +22,7 @@ const fakeFiles = ({ files }) => ({
     files.set(path, bytes);
     return `file:///${path}`;
   },
-  // A picked file's URI is a data URL.
-  async keep({ path, uri }) {
-    files.set(path, await (await fetch(uri)).arrayBuffer());
-    return files.get(path).byteLength;
-  },
   locate: async path => (files.has(path) ? `file:///${path}` : null),
-  formPart: async ({ path }) =>
-    files.has(path) ? new Blob([files.get(path)]) : null,
   remove: async folder =>
     [...files.keys()]
       .filter(path => path.startsWith(folder))
@@ -54,8 +47,6 @@ export function createFakePhone(apiUrl) {
     keychain: new Map(),
     files: new Map(),
     clipboard: '',
-    shared: [],
-    picked: [],
     tray: [],
     reminders: [],
     permissionRequests: 0,
@@ -80,15 +71,7 @@ export function createFakePhone(apiUrl) {
     },
     files: fakeFiles(phone),
     notifications: fakeNotifications(phone),
-    pickers: {
-      gallery: async () => phone.picked,
-      documents: async () => phone.picked,
-    },
     clipboard: { write: async text => (phone.clipboard = text) },
-    share: {
-      file: async file => phone.shared.push(file),
-      text: async text => phone.shared.push(text),
-    },
     network: { onChange: phone.network.onChange },
     lifecycle: {
       isForeground: phone.foreground.get,

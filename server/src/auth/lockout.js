@@ -1,7 +1,7 @@
 import { Refusal } from '../refusal.js';
 
 const MAX_FAILURES = 5;
-export const LOCKOUT_MS = 15 * 60_000;
+const LOCKOUT_MS = 15 * 60_000;
 // An attempt still unjudged after this long died with its process.
 const JUDGING_MS = 60_000;
 const JUDGING_RETRY_SECONDS = 5;

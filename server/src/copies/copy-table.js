@@ -1,3 +1,4 @@
+import { outranks } from '@lampejo/domain/freshness';
 import { lockLink } from '../contracts/links.js';
 
 const THIS_COPY = 'link_id = $1 AND resource = $2';
@@ -24,7 +25,7 @@ export const readVersions = (db, wanted) =>
 export const touchCopy = (db, { name }, { linkId }, { digest, fetchedAt }) =>
   db.query(
     `UPDATE stored_copies SET fetched_at = $4
-     WHERE ${THIS_COPY} AND digest = $3 AND fetched_at < $4`,
+     WHERE ${THIS_COPY} AND digest = $3`,
     [linkId, name, digest, fetchedAt],
   );
 
@@ -39,7 +40,7 @@ export const saveCopy = (
     // So that each change is noticed exactly once.
     await lockLink(tx, link);
     const before = await readCopy(tx, resource, link);
-    if (before?.fetchedAt > fetchedAt) {
+    if (before && outranks(before, { fetchedAt })) {
       return before;
     }
     await tx.query(

@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
+import { outranks } from '@lampejo/domain/freshness';
 import { LRUCache } from 'lru-cache';
 import { batched } from '../database/batched.js';
 import { readCopy, readVersions, saveCopy, touchCopy } from './copy-table.js';
 
-// An unchanged copy has its date rewritten at most this often.
+// Reads rewrite an unchanged copy's date at most this often.
 const TOUCH_EVERY_MS = 60_000;
 // Counted as JSON. With the answers that they came from, they take about five times that.
 const REMEMBERED_BYTES = 32 * 1024 * 1024;
@@ -50,7 +51,7 @@ export function createStoredCopies(context) {
   }
 
   /** Asks the provider in a call of its own, and fails if the provider does. */
-  async function refresh(resource, link) {
+  async function refresh(resource, link, touchAfterMs = 0) {
     const key = keyOf(resource, link);
     const last = memory.get(key);
     const fetchedAt = clock.now();
@@ -66,7 +67,10 @@ export function createStoredCopies(context) {
       });
       return { ...newest, stale: false };
     }
-    if (fetchedAt - version.fetchedAt >= TOUCH_EVERY_MS) {
+    if (
+      Math.abs(fetchedAt - version.fetchedAt) >= touchAfterMs &&
+      !outranks(version, { fetchedAt })
+    ) {
       await touchCopy(db, resource, link, { digest, fetchedAt });
     }
     return { value, fetchedAt, stale: false };
@@ -74,7 +78,7 @@ export function createStoredCopies(context) {
 
   async function refreshOrStored(resource, link) {
     try {
-      return await refresh(resource, link);
+      return await refresh(resource, link, TOUCH_EVERY_MS);
     } catch (error) {
       const copy =
         error.code === 'provider_unavailable' && (await stored(resource, link));

@@ -14,8 +14,12 @@ export async function announceInvoiceChanges(context, tx, link, before, after) {
     billingDay(context.clock.now()),
     after.invoices,
   );
+  // Bills that were merely unreadable last time are not new.
+  const mended = before.incomplete && !after.incomplete;
   const changes = {
-    invoice_issued: unpaid.filter(({ invoiceId }) => !known.has(invoiceId)),
+    invoice_issued: unpaid.filter(
+      ({ invoiceId }) => !mended && !known.has(invoiceId),
+    ),
     invoice_paid: paid.filter(
       ({ invoiceId }) => known.has(invoiceId) && isUnpaid(known.get(invoiceId)),
     ),

@@ -78,5 +78,12 @@ export async function readList(platform, call, params, last) {
   }
   const sent = rowsOn(call, pages);
   const rows = sent.filter(row => !rowFault(call, row));
+  // Taken for an answer, it would replace the last good list with an empty one.
+  if (rows.length === 0 && sent.length > 0) {
+    throw platform.failure(
+      call,
+      new Error(`no row is readable: ${rowFault(call, sent[0])}`),
+    );
+  }
   return { pages, rows, incomplete: rows.length < sent.length };
 }

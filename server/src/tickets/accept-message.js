@@ -42,7 +42,8 @@ async function store({ clock, jobs }, tx, link, message) {
   const now = clock.now();
 
   const earlier = await tx.rows(
-    `SELECT ticket_id AS "ticketId", message_id AS "messageId", content_digest AS digest
+    `SELECT ticket_id AS "ticketId", message_id AS "messageId", content_digest AS digest,
+       subject, closed_at AS "closedAt"
      FROM ticket_messages JOIN tickets USING (ticket_id)
      WHERE idempotency_key = $1 AND link_id = $2 AND ticket_id = coalesce($3, ticket_id)`,
     [idempotencyKey, link.linkId, message.ticketId],
@@ -53,9 +54,12 @@ async function store({ clock, jobs }, tx, link, message) {
   }
 
   // A draft edited after a send that only seemed to fail joins the ticket that it opened.
+  const joined = earlier.find(
+    ({ subject, closedAt }) => subject === message.subject && !closedAt,
+  );
   const ticketId =
     message.ticketId ??
-    earlier[0]?.ticketId ??
+    joined?.ticketId ??
     (await openTicket(tx, link, message, now));
   const stored = await tx.row(
     `INSERT INTO ticket_messages

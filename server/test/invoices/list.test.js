@@ -2,14 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { linksOfContract } from '../../src/contracts/links.js';
 import { invoicesCopy } from '../../src/invoices/invoice-list.js';
-import {
-  assertRefused,
-  DAY,
-  HOUR,
-  LOGINS,
-  MINUTE,
-  startFor,
-} from '../harness.js';
+import { assertRefused, DAY, HOUR, LOGINS, startFor } from '../harness.js';
 
 async function signedIn(t) {
   const stack = await startFor(t);
@@ -70,23 +63,43 @@ for (const mode of ['down', 'garbage', 'rejectingToken']) {
 }
 
 test('a slow old answer never turns a paid bill back into an open one', async t => {
-  const { provider, clock, context, db, marina, listedNext, alterNext } =
+  const { provider, clock, context, db, marina, listedNext } =
     await signedIn(t);
-  await provider.payInvoice({ ...marina.ids, quietly: true });
-  assert.equal((await listedNext()).status, 'paid');
-
   const [link] = await linksOfContract(
     db,
     marina.ids.providerId,
     marina.ids.contractId,
   );
-  alterNext({ status: 'open' });
-  clock.advance(-MINUTE);
-  await context.copies.refresh(invoicesCopy, link);
-  clock.advance(MINUTE);
+  async function overtakenFetch() {
+    const stillOpen = await invoicesCopy.fetch(context, link);
+    clock.advance(1000);
+    await provider.payInvoice(marina.ids);
+    await context.jobs.idle();
+    return stillOpen;
+  }
+  await context.copies.refresh(
+    { ...invoicesCopy, fetch: overtakenFetch },
+    link,
+  );
 
   provider.setFailure({ ...marina.ids, mode: 'down' });
   assert.equal((await listedNext()).status, 'paid');
+});
+
+test('a copy stored while the clock ran ahead does not freeze the list', async t => {
+  const { provider, clock, marina, listedNext } = await signedIn(t);
+  clock.advance(3 * HOUR);
+  await listedNext();
+  clock.advance(-3 * HOUR);
+  await provider.payInvoice({ ...marina.ids, quietly: true });
+  assert.equal((await listedNext()).status, 'paid');
+});
+
+test('a list with no readable row does not replace the last good one', async t => {
+  const { rows, list } = await signedIn(t);
+  const good = await list();
+  rows.forEach(row => (row.referenceMonth = '01/2027'));
+  assert.deepEqual(await list(), { ...good, stale: true });
 });
 
 test('an unreadable row hides no other, and the answer says incomplete', async t => {

@@ -183,3 +183,22 @@ test("repeated and reordered agent events change nothing, and another provider's
     ['closed', TICKET.body, 'Primeira', 'Segunda'],
   );
 });
+
+test('a key whose ticket has since been closed opens a new one', async t => {
+  const { marina, provider, context } = await signedIn(t);
+  const send = async body =>
+    (
+      await marina.post('/tickets', formOf({ ...TICKET, body }), {
+        'idempotency-key': 'draft-1',
+      })
+    ).json();
+  const first = await send(TICKET.body);
+  await context.jobs.idle();
+  await provider.closeTicket(marina.ids);
+
+  const second = await send('Um problema diferente.');
+  assert.deepEqual(
+    [second.status, second.ticketId === first.ticketId],
+    ['open', false],
+  );
+});

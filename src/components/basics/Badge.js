@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 export function Badge({ label, tone = 'neutral', icon, onDark }) {
   const look = tones[tone];
-  const color = onDark ? look.onDark : look.ink;
+  const color = onDark ? look.onDark : look.color;
   const ground = onDark
     ? { borderColor: color }
     : { borderColor: look.tint, backgroundColor: look.tint };

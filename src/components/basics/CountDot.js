@@ -24,6 +24,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.tight,
     borderRadius: radius.pill,
-    backgroundColor: tones.bad.ink,
+    backgroundColor: tones.bad.color,
   },
 });

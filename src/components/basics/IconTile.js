@@ -3,7 +3,7 @@ import { radius, tones } from '../../constants';
 import { Icon } from './Icon';
 
 export function IconTile({ icon, tone = 'brand', size = 42, round }) {
-  const { ink, tint } = tones[tone];
+  const { color, tint } = tones[tone];
   const borderRadius = round ? radius.pill : Math.max(radius.icon, size * 0.3);
   return (
     <View
@@ -12,7 +12,7 @@ export function IconTile({ icon, tone = 'brand', size = 42, round }) {
         { width: size, height: size, borderRadius, backgroundColor: tint },
       ]}
     >
-      <Icon name={icon} color={ink} size={Math.round(size * 0.54)} />
+      <Icon name={icon} color={color} size={Math.round(size * 0.54)} />
     </View>
   );
 }

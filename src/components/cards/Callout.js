@@ -16,20 +16,20 @@ export function Callout({
   action,
   spoken,
 }) {
-  const { ink, tint } = tones[tone];
+  const { color, tint } = tones[tone];
   useAnnouncement(spoken && [lead, text].filter(Boolean).join(' '));
 
   return (
     <View style={[styles.callout, { backgroundColor: tint }]}>
-      <Icon name={icon} color={ink} />
+      <Icon name={icon} color={color} />
       <Text
         variant="note"
-        color={ink}
+        color={color}
 
         style={styles.text}
       >
         {lead && (
-          <Text variant="label" color={ink}>
+          <Text variant="label" color={color}>
             {lead}{' '}
           </Text>
         )}

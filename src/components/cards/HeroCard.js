@@ -4,9 +4,9 @@ import { Gradient } from '../basics/Gradient';
 import { Orb } from '../basics/Orb';
 
 /** The card inside a masthead. */
-export function HeroCard({ children, style }) {
+export function HeroCard({ children }) {
   return (
-    <View style={[styles.card, style]}>
+    <View style={styles.card}>
       <Gradient colors={gradients.hero} slanted />
       <Orb size={110} top={-38} right={-32} />
       {children}

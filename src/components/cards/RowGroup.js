@@ -4,9 +4,9 @@ import { palette, space } from '../../constants';
 import { Card } from './Card';
 
 /** A card of rows with a hairline between them. */
-export function RowGroup({ children, style }) {
+export function RowGroup({ children }) {
   return (
-    <Card style={[styles.group, style]}>
+    <Card style={styles.group}>
       {Children.toArray(children).map((row, index) => (
         <View key={row.key} style={index > 0 && styles.divided}>
           {row}

@@ -15,14 +15,20 @@ import { useSingleRun } from './useSingleRun';
 
 const LOOKS = {
   gold: {
-    ink: palette.navy,
+    color: palette.navy,
     ground: { backgroundColor: palette.spark },
     gradient: gradients.spark,
   },
-  navy: { ink: palette.paper, ground: { backgroundColor: palette.navy } },
-  danger: { ink: palette.paper, ground: { backgroundColor: tones.bad.ink } },
+  navy: {
+    color: palette.paper,
+    ground: { backgroundColor: palette.navy },
+  },
+  danger: {
+    color: palette.paper,
+    ground: { backgroundColor: tones.bad.color },
+  },
   outline: {
-    ink: palette.navy,
+    color: palette.navy,
     ground: {
       backgroundColor: palette.paper,
       borderColor: palette.outline,
@@ -30,20 +36,20 @@ const LOOKS = {
     },
   },
   glass: {
-    ink: palette.paper,
+    color: palette.paper,
     ground: {
       backgroundColor: palette.glass,
       borderColor: palette.gilt,
       borderWidth: 1,
     },
   },
-  link: { ink: palette.bronze },
+  link: { color: palette.bronze },
 };
 const DISABLED = {
-  ink: tones.neutral.ink,
+  color: tones.neutral.color,
   ground: { backgroundColor: palette.resting },
 };
-const DISABLED_LINK = { ink: palette.quiet };
+const DISABLED_LINK = { color: palette.quiet };
 
 /** If `onPress` returns a promise, the button is busy until it settles, unless `busy` says otherwise. */
 export function Button({
@@ -63,7 +69,7 @@ export function Button({
   const isLink = variant === 'link';
   const small = compact || isLink;
   const disabledLook = isLink ? DISABLED_LINK : DISABLED;
-  const { ink, ground, gradient } = disabled ? disabledLook : LOOKS[variant];
+  const { color, ground, gradient } = disabled ? disabledLook : LOOKS[variant];
 
   return (
     <Tappable
@@ -82,13 +88,13 @@ export function Button({
       {...props}
     >
       {gradient && <Gradient colors={gradient} slanted />}
-      {waiting && <ActivityIndicator aria-hidden color={ink} />}
+      {waiting && <ActivityIndicator aria-hidden color={color} />}
       {!waiting && icon && (
-        <Icon name={icon} color={ink} size={small ? 18 : 22} />
+        <Icon name={icon} color={color} size={small ? 18 : 22} />
       )}
       <Text
         variant={small ? 'label' : 'subheading'}
-        color={ink}
+        color={color}
         centered
         style={styles.label}
       >

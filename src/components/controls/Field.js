@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     borderColor: palette.navy,
     boxShadow: `0 0 0 3px ${palette.gilt}`,
   },
-  invalid: { borderColor: tones.bad.ink },
+  invalid: { borderColor: tones.bad.color },
   icon: { marginLeft: space.gap },
   input: {
     ...typography.input,

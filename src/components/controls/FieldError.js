@@ -9,8 +9,8 @@ export function FieldError({ message }) {
 
   return (
     <View role="alert" style={styles.error}>
-      <Icon name="alert-circle-outline" size={18} color={tones.bad.ink} />
-      <Text variant="note" color={tones.bad.ink} style={styles.message}>
+      <Icon name="alert-circle-outline" size={18} color={tones.bad.color} />
+      <Text variant="note" color={tones.bad.color} style={styles.message}>
         {message}
       </Text>
     </View>

@@ -5,11 +5,17 @@ import { Tappable } from './Tappable';
 import { useSingleRun } from './useSingleRun';
 
 const LOOKS = {
-  plain: { ink: palette.navy },
-  paper: { ink: palette.navy, ground: { backgroundColor: palette.paper } },
-  navy: { ink: palette.spark, ground: { backgroundColor: palette.navy } },
+  plain: { color: palette.navy },
+  paper: {
+    color: palette.navy,
+    ground: { backgroundColor: palette.paper },
+  },
+  navy: {
+    color: palette.spark,
+    ground: { backgroundColor: palette.navy },
+  },
   glass: {
-    ink: palette.spark,
+    color: palette.spark,
     ground: {
       backgroundColor: palette.glass,
       borderColor: palette.gilt,
@@ -28,7 +34,7 @@ export function IconButton({
   children,
 }) {
   const [press, running] = useSingleRun(onPress);
-  const { ink, ground } = LOOKS[variant];
+  const { color, ground } = LOOKS[variant];
   return (
     <Tappable
       aria-label={label}
@@ -38,9 +44,9 @@ export function IconButton({
       style={[styles.button, ground, disabled && styles.disabled, style]}
     >
       {running ? (
-        <ActivityIndicator aria-hidden color={ink} />
+        <ActivityIndicator aria-hidden color={color} />
       ) : (
-        <Icon name={icon} color={ink} size={24} />
+        <Icon name={icon} color={color} size={24} />
       )}
       {children}
     </Tappable>

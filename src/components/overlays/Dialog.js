@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { palette, radius, space, tones } from '../../constants';
 import { useServices } from '../../services';
-import { at, useNow } from '../../utils/useNow';
+import { at, useNow } from '../../hooks/useNow';
 import { useAnnouncement } from '../actions/useAnnouncement';
 import { IconTile } from '../basics/IconTile';
 import { Text } from '../basics/Text';
@@ -85,7 +85,7 @@ export function Dialog({
           <View
             style={[
               styles.stripe,
-              tone !== 'brand' && { backgroundColor: tones[tone].ink },
+              tone !== 'brand' && { backgroundColor: tones[tone].color },
             ]}
           />
           <IconTile icon={icon} tone={tone} size={68} round />

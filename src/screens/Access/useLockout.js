@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useNow } from '../../utils/useNow';
+import { useNow } from '../../hooks/useNow';
 
 /** `[timeLeft, lockFor]`: a running `{minutes, seconds}` while sign-in is locked, else false. */
 export function useLockout() {

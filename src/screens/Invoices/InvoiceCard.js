@@ -16,20 +16,20 @@ export function InvoiceCard({ invoice, payFirst, linkOnly }) {
   const today = useSelector(selectToday);
   const { standing, icon, tone } = lookOf(invoice);
   const cancelled = standing === 'cancelled';
-  const ink = cancelled ? palette.quiet : palette.navy;
+  const color = cancelled ? palette.quiet : palette.navy;
 
   return (
     <RowCard
       icon={icon}
       tone={tone}
       title={monthOfYear(invoice.referenceMonth)}
-      titleColor={ink}
+      titleColor={color}
       detail={rowDetail(today, invoice)}
       trailing={
         <View style={styles.figure}>
           <Text
             variant="strong"
-            color={ink}
+            color={color}
             tabular
             style={cancelled && styles.struck}
           >

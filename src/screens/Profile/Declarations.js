@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { lightFormat } from 'date-fns/lightFormat';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,11 +18,9 @@ import {
 } from '../../components';
 import { palette } from '../../constants';
 import { pathSafe } from '../../store/contractKey';
-import { fullDay } from '../../utils/dateText';
+import { dayAndTime, fullDay } from '../../utils/dateText';
 
 const FIRST_SHOWN = 3;
-
-const moment = instant => lightFormat(instant, 'dd/MM, HH:mm');
 
 function Declaration({
   declaration: { declarationId, periodStart, periodEnd, issuedAt, pdfUrl },
@@ -42,8 +39,8 @@ function Declaration({
         <Row
           icon="file-certificate-outline"
           title={t('profile.declarations.period', {
-            start: moment(periodStart),
-            end: moment(periodEnd),
+            start: dayAndTime(periodStart),
+            end: dayAndTime(periodEnd),
           })}
           detail={t('profile.declarations.issued', { date })}
           trailing={null}

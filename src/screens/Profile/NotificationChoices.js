@@ -12,7 +12,7 @@ import {
 import { useServices } from '../../services';
 import { categoriesRecord, setCategory } from '../../store/pushRegistration';
 import { errorText } from '../../utils/errorText';
-import { useNotificationsAllowed } from '../../utils/useNotificationsAllowed';
+import { useNotificationsAllowed } from '../../hooks/useNotificationsAllowed';
 
 function PermissionBanner() {
   const { t } = useTranslation();

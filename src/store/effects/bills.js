@@ -3,7 +3,7 @@ import { oneAtATime } from '../../utils/queue';
 import { preparePixCodes, refreshAllBills } from '../bills';
 import { selectForeground } from '../device';
 import { followCopy } from '../lastCopy';
-import { selectTokenIds } from '../links';
+import { selectSignIns } from '../links';
 
 // Contracts that are not on screen need not be asked about at every return to the app.
 const FRESH_FOR_SECONDS = 15 * 60;
@@ -24,6 +24,6 @@ export function keepBillsReady({ store, listen, watch }) {
       selectForeground(store.getState()) &&
       store.dispatch(refreshAllBills(FRESH_FOR_SECONDS)),
   );
-  watch(selectTokenIds, refreshAll);
+  watch(selectSignIns, refreshAll);
   watch(selectForeground, refreshAll);
 }

@@ -1,4 +1,3 @@
-import { setupListeners } from '@reduxjs/toolkit/query';
 import { request } from '../../api/request';
 import { backoffMs } from '../../utils/backoff';
 import {
@@ -7,45 +6,28 @@ import {
   selectForeground,
   selectOffline,
 } from '../device';
-import { selectTokenIds } from '../links';
 
-/** Tracks whether the app is in front and in reach of the server, and refreshes screens on return. */
+const isCutOff = state => selectOffline(state) && selectForeground(state);
+
+/** Tracks whether the app is in front, and looks for the server while it is out of reach. */
 export function followConnectivity({ services, store, watch }) {
   const { dispatch, getState } = store;
-  const isCutOff = state => selectOffline(state) && selectForeground(state);
   let timer;
 
-  async function probe(retries) {
+  async function probe(earlierProbes) {
     await dispatch(request({ url: '/health' }));
-    planProbe(retries + 1);
+    planProbe(earlierProbes + 1);
   }
 
-  function planProbe(retries) {
+  function planProbe(earlierProbes) {
     clearTimeout(timer);
     if (isCutOff(getState())) {
-      timer = setTimeout(probe, backoffMs(retries), retries);
+      timer = setTimeout(probe, backoffMs(earlierProbes), earlierProbes);
     }
   }
 
   dispatch(foregroundChanged(services.lifecycle.isForeground()));
   watch(isCutOff, () => planProbe(0));
-  setupListeners(
-    dispatch,
-    (_, { onFocus, onFocusLost, onOnline, onOffline }) => {
-      watch(selectForeground, foreground =>
-        dispatch(foreground ? onFocus() : onFocusLost()),
-      );
-      // What failed with an expired token can work with its renewal.
-      watch(
-        selectTokenIds,
-        (ids, before) => ids && before && dispatch(onOnline()),
-      );
-      watch(selectOffline, offline =>
-        dispatch(offline ? onOffline() : onOnline()),
-      );
-    },
-  );
-
   const stopLifecycle = services.lifecycle.onChange(foreground =>
     dispatch(foregroundChanged(foreground)),
   );
@@ -53,7 +35,7 @@ export function followConnectivity({ services, store, watch }) {
     dispatch(networkTypeChanged(type));
     // The system's word is only a reason to check.
     if (type === 'none' || selectOffline(getState())) {
-      probe(-1);
+      probe(0);
     }
   });
 

@@ -2,7 +2,7 @@ import { refresh } from '../../api/api';
 import { senderName } from '../../utils/names';
 import { noticeText } from '../../utils/noticeText';
 import { contractIds } from '../contractKey';
-import { selectLink, selectLinks, selectTokenIds } from '../links';
+import { selectLink, selectLinks, selectSignIns } from '../links';
 import { addNotice, openNotice, selectNotices } from '../notices';
 import { categoriesRecord } from '../pushRegistration';
 
@@ -58,7 +58,7 @@ const receive =
 export function followNotices({ store, watch, push, ready, services }) {
   push.onMessage(message => store.dispatch(receive(message)));
   push.onOpen(notice => ready.then(() => store.dispatch(openNotice(notice))));
-  watch(selectTokenIds, () =>
+  watch(selectSignIns, () =>
     services.notifications.dismiss(data => !selectLink(store.getState(), data)),
   );
 }

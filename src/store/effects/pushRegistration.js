@@ -1,6 +1,6 @@
 import { feedRecord } from '../../services/pushService';
 import { selectForeground, selectOffline } from '../device';
-import { selectLinks, selectTokenIds } from '../links';
+import { selectLinks, selectSignIns } from '../links';
 import { deviceRecord } from '../records';
 
 const askedRecord = deviceRecord('askedForNotifications', false);
@@ -19,14 +19,11 @@ export function keepPushRegistered({
   registerForPush,
   services,
 }) {
-  watch(selectTokenIds, tokenIds =>
-    tokenIds ? registerForPush() : push.unregister(),
+  watch(selectSignIns, signIns =>
+    signIns ? registerForPush() : push.unregister(),
   );
   watch(state => feedRecord.select(state).token, registerForPush);
-  watch(
-    isInTouch,
-    inTouch => inTouch && Promise.all([push.catchUp(), registerForPush()]),
-  );
+  watch(isInTouch, inTouch => inTouch && registerForPush());
 
   watch(canAsk, async due => {
     if (due) {

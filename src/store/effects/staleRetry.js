@@ -1,5 +1,6 @@
-import { isFulfilled } from '@reduxjs/toolkit';
+import { isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
 import { refresh } from '../../api/api';
+import { isNoAnswer } from '../../api/http';
 import { backoffMs } from '../../utils/backoff';
 import { isSameContract } from '../contractKey';
 import { selectForeground } from '../device';
@@ -21,13 +22,15 @@ export function retryStaleAnswers({ store, listen }) {
 
   listen({
     predicate: action =>
-      isFulfilled(action) && action.meta.arg.type === 'query',
+      (isFulfilled(action) || isRejectedWithValue(action)) &&
+      action.meta.arg.type === 'query',
     effect(action) {
       const { queryCacheKey, endpointName, originalArgs } = action.meta.arg;
       const { timer, retries = 0 } = waits.get(queryCacheKey) ?? {};
       clearTimeout(timer);
       waits.delete(queryCacheKey);
-      if (action.payload?.stale) {
+      // A retry that got no answer leaves the list as stale as it was.
+      if (action.payload?.stale || (timer && isNoAnswer(action.payload))) {
         waits.set(queryCacheKey, {
           retries: retries + 1,
           timer: setTimeout(

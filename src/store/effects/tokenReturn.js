@@ -1,7 +1,7 @@
 import { request } from '../../api/request';
 import { oneAtATime } from '../../utils/queue';
 import { selectForeground, selectOffline, selectSavedData } from '../device';
-import { selectTokenIds } from '../links';
+import { selectLinks, selectSignIns } from '../links';
 
 const signOutUnlinked =
   () =>
@@ -10,7 +10,7 @@ const signOutUnlinked =
       return;
     }
     for (const tokenId of await tokens.list()) {
-      if (!selectTokenIds(getState()).includes(tokenId)) {
+      if (!selectLinks(getState()).some(link => link.tokenId === tokenId)) {
         const token = await tokens.read(tokenId);
         const { error } = await dispatch(
           request({ method: 'POST', url: '/auth/sign-out', token }),
@@ -33,7 +33,7 @@ export function handBackTokens({ store, watch }) {
   const handBack = oneAtATime(() =>
     store.dispatch(signOutUnlinked()).catch(() => {}),
   );
-  [selectSavedData, selectTokenIds, selectOffline, selectForeground].forEach(
+  [selectSavedData, selectSignIns, selectOffline, selectForeground].forEach(
     select => watch(select, handBack),
   );
 }

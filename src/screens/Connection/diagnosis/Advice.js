@@ -8,7 +8,7 @@ import { Badge, Callout, Card, Row, RowGroup, Text } from '../../../components';
 import { palette } from '../../../constants';
 import { categoriesRecord } from '../../../store/pushRegistration';
 import { outageText } from '../../../utils/outageText';
-import { useNotificationsAllowed } from '../../../utils/useNotificationsAllowed';
+import { useNotificationsAllowed } from '../../../hooks/useNotificationsAllowed';
 
 const STEPS = { cables: Cables, restart: Restart, wait: Wait };
 

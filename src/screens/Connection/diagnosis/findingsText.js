@@ -1,5 +1,5 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { t } from 'i18next';
+import { dayAndTime } from '../../../utils/dateText';
 
 export const findingText = (check, finding) =>
   t([`diagnosis.checks.${check}.${finding}`, 'diagnosis.checks.unknown']);
@@ -7,7 +7,7 @@ export const findingText = (check, finding) =>
 /** The report as the start of a ticket. */
 export const findingsText = ({ checks, outage, at }, repeated) =>
   [
-    t('diagnosis.findings.intro', { when: lightFormat(at, 'dd/MM, HH:mm') }),
+    t('diagnosis.findings.intro', { when: dayAndTime(at) }),
     ...Object.entries(checks).map(
       ([check, finding]) =>
         `- ${t(`diagnosis.checks.${check}.title`)}: ${findingText(check, finding)}`,

@@ -1,15 +1,14 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { BarChart, Card, Fact, RowGroup, Text } from '../../../components';
 import { palette } from '../../../constants';
-import { clockTime } from '../../../utils/dateText';
+import { clockTime, exactTime } from '../../../utils/dateText';
 import { figureText, speedNumber } from './speedText';
 
 const MAX_BARS = 6;
 
 const valuesOf = ({ startedAt, downMbps, upMbps, latencyMs }) => ({
-  time: lightFormat(startedAt, 'HH:mm:ss'),
+  time: exactTime(startedAt),
   down: speedNumber(downMbps),
   up: speedNumber(upMbps),
   latency: Math.round(latencyMs),

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useContract } from '../../../store/ActiveContract';
 import { contractRecord } from '../../../store/contractRecord';
-import { useNow } from '../../../utils/useNow';
+import { useNow } from '../../../hooks/useNow';
 
 const KEPT_MS = 5 * 60_000;
 

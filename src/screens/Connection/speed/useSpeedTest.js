@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useServices } from '../../../services';
 import { useLink } from '../../../store/ActiveContract';
 import { selectNetworkType } from '../../../store/device';
-import { useInView } from '../../../utils/useInView';
+import { useInView } from '../../../hooks/useInView';
 import { measureSpeed } from './measureSpeed';
 
 // Drawing competes with the transfer for the one thread.

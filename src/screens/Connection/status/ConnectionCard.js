@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { RowCard } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { IconTile, RowCard } from '../../../components';
+import { palette, radius, tones } from '../../../constants';
 import { useLink } from '../../../store/ActiveContract';
 import { useLine } from './useLine';
 
@@ -9,11 +11,19 @@ export function ConnectionCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { planName } = useLink();
-  const { state, icon, tone, detail } = useLine();
+  const { state, live, icon, tone, detail } = useLine();
   return (
     <RowCard
-      icon={icon}
-      tone={tone}
+      leading={
+        <View>
+          <IconTile icon={icon} tone={tone} />
+          {live && (
+            <View
+              style={[styles.dot, { backgroundColor: tones[tone].color }]}
+            />
+          )}
+        </View>
+      }
       title={t(`connection.states.${state}.headline`)}
       detail={
         state === 'online'
@@ -24,3 +34,16 @@ export function ConnectionCard() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  dot: {
+    position: 'absolute',
+    top: -3,
+    right: -3,
+    width: 14,
+    height: 14,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: palette.paper,
+  },
+});

@@ -1,14 +1,13 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { HeroCard, Icon, Text } from '../../../components';
 import { palette, radius, space, tones } from '../../../constants';
-import { momentText } from '../../../utils/dateText';
+import { exactTime, momentText } from '../../../utils/dateText';
 
 function ageText({ live, last }) {
   if (live) {
     return t('connection.updatedAt', {
-      time: lightFormat(live.fetchedAt, 'HH:mm:ss'),
+      time: exactTime(live.fetchedAt),
     });
   }
   return (

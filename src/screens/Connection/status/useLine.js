@@ -1,10 +1,13 @@
 import { t } from 'i18next';
 import { useSelector } from 'react-redux';
-import { connectionApi } from '../../../api/connection';
+import {
+  useConnectionState,
+  useConnectionSubscription,
+} from '../../../api/connection';
 import { useContract, useLink } from '../../../store/ActiveContract';
 import { selectOffline } from '../../../store/device';
-import { useInView } from '../../../utils/useInView';
-import { at, useNow } from '../../../utils/useNow';
+import { useInView } from '../../../hooks/useInView';
+import { at, useNow } from '../../../hooks/useNow';
 
 const REFRESH_MS = 15_000;
 // One refresh period, and one call that takes as long as it may.
@@ -49,19 +52,14 @@ function stateOf({ offline, expired, error, reading }) {
 
 /** The home line, refreshed while in view. `live` is its reading only while that is recent. */
 export function useLine() {
-  const { getConnection } = connectionApi.endpoints;
   const contract = useContract();
   const { expired } = useLink();
   const offline = useSelector(selectOffline);
-  getConnection.useQuerySubscription(contract, {
+  useConnectionSubscription(contract, {
     skip: !useInView() || expired,
     pollingInterval: REFRESH_MS,
   });
-  const {
-    data,
-    error,
-    fulfilledTimeStamp = 0,
-  } = getConnection.useQueryState(contract);
+  const { data, error, fulfilledTimeStamp = 0 } = useConnectionState(contract);
   const liveUntil = fulfilledTimeStamp + LIVE_FOR_MS;
   const reading = useNow(at(liveUntil)) < liveUntil ? data : undefined;
 

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: space.wide,
     borderRadius: radius.hero,
-    backgroundColor: tones.good.ink,
+    backgroundColor: tones.good.color,
     overflow: 'hidden',
   },
   disc: {

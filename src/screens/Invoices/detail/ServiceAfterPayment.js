@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetContractQuery } from '../../../api/contract';
 import { Callout } from '../../../components';
 import { useContract, useLink } from '../../../store/ActiveContract';
-import { useChecking } from '../../../utils/useChecking';
+import { useChecking } from '../../../hooks/useChecking';
 
 // Long enough for a boleto paid before a weekend to have cleared.
 const RECENT_MS = 5 * 24 * 3_600_000;

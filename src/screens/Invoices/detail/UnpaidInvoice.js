@@ -65,7 +65,7 @@ export function UnpaidInvoice({ invoice, query, bar, copyOnArrival }) {
           text={
             <>
               {`${t('paying.checkPayee')}\n`}
-              <Text variant="label" color={tones.caution.ink}>
+              <Text variant="label" color={tones.caution.color}>
                 {payeeName}
               </Text>
             </>

@@ -9,11 +9,11 @@ import { selectForeground } from '../../../store/device';
 import {
   forgetCopy,
   lastCopyRecord,
-  TRIP_TO_BANK_MS,
   warningAbout,
+  watchedUntil,
 } from '../../../store/lastCopy';
-import { useChecking } from '../../../utils/useChecking';
-import { at, useNow } from '../../../utils/useNow';
+import { useChecking } from '../../../hooks/useChecking';
+import { at, useNow } from '../../../hooks/useNow';
 import { invoiceTitle } from '../invoiceText';
 import { findBill, useSavedBills } from '../useBills';
 
@@ -26,12 +26,10 @@ export function PaymentWatch() {
   const contract = useContract();
   const foreground = useSelector(selectForeground);
   const copy = useSelector(state => lastCopyRecord.select(state, contract));
-  const watchedUntil = copy?.at + TRIP_TO_BANK_MS;
+  const until = watchedUntil(copy);
   const bills = useSavedBills();
   const invoice =
-    useNow(at(watchedUntil)) < watchedUntil
-      ? findBill(bills, copy.invoiceId)
-      : undefined;
+    useNow(at(until)) < until ? findBill(bills, copy.invoiceId) : undefined;
   const settled = Boolean(invoice) && !isUnpaid(invoice);
 
   useChecking('getInvoices', invoice && !settled && copy.at);

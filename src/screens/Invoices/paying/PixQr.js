@@ -22,7 +22,7 @@ import { findBill, useBills } from '../useBills';
 import { useAmountDateText } from './billNotes';
 import { PayButton } from './PayButton';
 import { QrPanel } from './QrPanel';
-import { useChecking } from '../../../utils/useChecking';
+import { useChecking } from '../../../hooks/useChecking';
 
 function Bill({ invoice }) {
   const { provider } = useLink();

@@ -9,7 +9,7 @@ import {
   selectIssuedPix,
 } from '../../../store/bills';
 import { selectOffline } from '../../../store/device';
-import { useNow } from '../../../utils/useNow';
+import { useNow } from '../../../hooks/useNow';
 
 /**
  * The bill's PIX: an `offer` that is good right now, or the `error` that keeps

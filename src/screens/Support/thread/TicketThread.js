@@ -14,8 +14,8 @@ import {
   useCopy,
 } from '../../../components';
 import { useContract } from '../../../store/ActiveContract';
-import { useChecking } from '../../../utils/useChecking';
-import { useInView } from '../../../utils/useInView';
+import { useChecking } from '../../../hooks/useChecking';
+import { useInView } from '../../../hooks/useInView';
 import { ClosedNotice } from './ClosedNotice';
 import { Messages } from './Messages';
 import { ReplyBox } from './ReplyBox';
