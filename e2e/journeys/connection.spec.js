@@ -25,6 +25,14 @@ test('the status refreshes every 15 s only in view, and an old reading never pas
   await phone.passTime(15 * SECOND);
   await expect(phone.text(/^Conectada$/)).toBeVisible();
 
+  const readings = provider.countCalls('/connection');
+  await phone.openTab('Faturas');
+  await phone.passTime(MINUTE);
+  await expect(phone.button('Atualizado')).toBeVisible();
+  expect(provider.countCalls('/connection')).toBe(readings);
+
+  await phone.openTab('Conexão');
+  await expect(phone.text(/^Conectada$/)).toBeVisible();
   await phone.set({ foreground: false });
   await phone.passTime(MINUTE);
   await expect(phone.text('Consultando sua conexão…')).toBeVisible();

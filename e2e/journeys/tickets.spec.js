@@ -1,4 +1,4 @@
-import { fromAgent, pdf, photo } from '../support/files.js';
+import { fromAgent, pdf, photo, twoMegabytePhoto } from '../support/files.js';
 import { expect, LOGINS, test } from '../support/test.js';
 
 const DESCRIPTION = 'A luz "LOS" pisca às 3/4 da manhã 😟 <b>sempre</b>';
@@ -126,4 +126,21 @@ test('a ticket opens while the provider is down, and shows when it has arrived',
   await expect(phone.text('A caminho do provedor')).toBeVisible();
   provider.setFailure({ ...contract, mode: 'healthy' });
   await expect(phone.text('· Entregue')).toBeVisible();
+});
+
+test('a slow upload shows its progress', async ({ phone, page }) => {
+  await phone.signIn(LOGINS.upToDate);
+  await phone.writeTicket('Outro', DESCRIPTION);
+  await phone.pick('Galeria', await twoMegabytePhoto());
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 500_000,
+  });
+
+  await phone.tap('Enviar chamado');
+  await expect(phone.text(/^Enviando anexos: [1-8]\d%$/)).toBeVisible();
+  await expect(phone.button('Abrir foto.png')).toBeVisible();
 });

@@ -21,8 +21,5 @@ export function useNow(wakeAt) {
   return now;
 }
 
-/** For `useNow`: wakes at each whole multiple of `ms`. */
-export const every = ms => now => now - (now % ms) + ms;
-
 /** For `useNow`: wakes once, when this time comes. */
 export const at = time => now => (now < time ? time : Infinity);

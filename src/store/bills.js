@@ -9,7 +9,7 @@ import { selectOffline, selectToday } from './device';
 import { selectLinks } from './links';
 
 /** When the subscriber said "Já paguei", by invoice id. Only the provider says paid. */
-export const paidMarksRecord = contractRecord('paidMarks', {});
+const paidMarksRecord = contractRecord('paidMarks', {});
 
 export const selectInvoiceAnswer = (state, contract) =>
   invoicesApi.endpoints.getInvoices.select(contractIds(contract))(state).data;

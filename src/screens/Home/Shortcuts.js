@@ -24,7 +24,7 @@ function Shortcut({ icon, name, onPress }) {
       style={[styles.shortcut, fontScale > 1.3 && styles.wide]}
     >
       <IconTile icon={running ? 'timer-sand' : icon} size={48} />
-      <Text variant={width < 360 ? 'caption' : 'small'} centered>
+      <Text variant={width < 390 ? 'caption' : 'small'} centered>
         {t(`home.shortcuts.${name}`)}
       </Text>
     </Tappable>
@@ -87,8 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.snug,
   },
   shortcut: {
-    flexGrow: 1,
-    minWidth: '21%',
+    width: '25%',
     alignItems: 'center',
     gap: 6,
     paddingVertical: 6,
