@@ -3,8 +3,8 @@ import { request } from './request';
 import { refreshTicket, ticketUrl } from './tickets';
 import { transfer } from './transfer';
 
-// Once the last byte is in, the server still has the photos to convert.
-const UPLOAD_SILENCE_MS = 45_000;
+// Once the last byte is in, the photos may still wait their turn to be converted.
+const UPLOAD_SILENCE_MS = 90_000;
 
 async function formOf(files, { subject, invoiceId, body, attachments }) {
   const form = new FormData();

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fetchNow, refresh } from '../../src/api/api';
-import { selectBills, selectIssuedPix } from '../../src/store/bills';
+import { selectBills } from '../../src/store/bills';
 import { unlinkContracts } from '../../src/store/links';
 import { selectNotices } from '../../src/store/notices';
+import { selectIssuedPix } from '../../src/store/pixCodes';
 import { FakePushService } from '../FakePushService';
 import { LOGINS, setUpWorld } from '../support/world';
 

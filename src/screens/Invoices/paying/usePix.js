@@ -7,7 +7,7 @@ import {
   pixRequestFor,
   requestPix,
   selectIssuedPix,
-} from '../../../store/bills';
+} from '../../../store/pixCodes';
 import { selectOffline } from '../../../store/device';
 import { useNow } from '../../../hooks/useNow';
 

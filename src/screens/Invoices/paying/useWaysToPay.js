@@ -5,7 +5,7 @@ import { useStore } from 'react-redux';
 import { toastError, toastShareFailure, useCopy } from '../../../components';
 import { useServices } from '../../../services';
 import { useContract } from '../../../store/ActiveContract';
-import { obtainPix } from '../../../store/bills';
+import { obtainPix } from '../../../store/pixCodes';
 import { isSameContract } from '../../../store/contractKey';
 import { noteCopy } from '../../../store/lastCopy';
 import { selectActiveLink } from '../../../store/links';
