@@ -3,28 +3,19 @@ import { addHours } from 'date-fns/addHours';
 import { PROVIDERS } from '../fixtures/providers.js';
 import { refusal } from './world.js';
 
-function describe(contract) {
-  const {
-    contractId,
-    customerName,
-    planName,
-    planDownMbps,
-    address,
-    state,
-    trustUnlock,
-    outage,
-  } = contract;
-  return {
-    contractId,
-    customerName,
-    planName,
-    planDownMbps,
-    address,
-    state,
-    trustUnlock,
-    outage,
-  };
-}
+const API_FIELDS = [
+  'contractId',
+  'customerName',
+  'planName',
+  'planDownMbps',
+  'address',
+  'state',
+  'trustUnlock',
+  'outage',
+];
+
+const describe = contract =>
+  Object.fromEntries(API_FIELDS.map(field => [field, contract[field]]));
 
 const withoutBulk = (contract = null) =>
   JSON.parse(

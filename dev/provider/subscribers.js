@@ -1,3 +1,4 @@
+import { cpfOf } from '../fixtures/documents.js';
 import { pageOf } from './pages.js';
 import { found } from './world.js';
 
@@ -7,18 +8,10 @@ const listed = ({ subscriberId, document, contractIds }) => ({
   contractIds,
 });
 
-function withCheckDigit(digits) {
-  const sum = [...digits].reduce(
-    (total, digit, index) => total + digit * (digits.length + 1 - index),
-    0,
-  );
-  return digits + (((sum * 10) % 11) % 10);
-}
-
 /** The subscriber at this place in a crowd, who exists only in the list. */
 export const crowdMember = place => ({
   subscriberId: `crowd-${place}`,
-  document: withCheckDigit(withCheckDigit(String(600_000_000 + place))),
+  document: cpfOf(place),
   contractIds: [`crowd-contract-${place}`],
 });
 

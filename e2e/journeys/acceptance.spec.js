@@ -6,7 +6,7 @@ import {
   test,
   UNKNOWN_DOCUMENT,
 } from '../support/test.js';
-import { MINUTE } from '../support/time.js';
+import { MINUTE } from '../../dev/time.js';
 
 test('1. Identify an unknown document', async ({ phone }) => {
   await phone.launch();

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, LOGINS, test } from '../support/test.js';
-import { MINUTE, SECOND } from '../support/time.js';
+import { MINUTE, SECOND } from '../../dev/time.js';
 
 test('back from the bank, the confirmation leads on, and says service is back only when it is', async ({
   phone,

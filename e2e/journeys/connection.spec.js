@@ -1,5 +1,5 @@
 import { expect, LOGINS, test } from '../support/test.js';
-import { MINUTE, SECOND } from '../support/time.js';
+import { MINUTE, SECOND } from '../../dev/time.js';
 
 test('the status refreshes every 15 s only in view, and an old reading never passes for a live one', async ({
   phone,

@@ -1,7 +1,7 @@
 import { readPix } from '@lampejo/domain/pix';
 import { scanQr } from '../support/qr.js';
 import { expect, LOGINS, test } from '../support/test.js';
-import { HOUR } from '../support/time.js';
+import { HOUR } from '../../dev/time.js';
 
 test('the QR, the visible code and the sent message are all exactly the copied text', async ({
   phone,

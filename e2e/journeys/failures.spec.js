@@ -1,6 +1,6 @@
 import { scanQr } from '../support/qr.js';
 import { expect, LOGINS, test } from '../support/test.js';
-import { DAY, MINUTE } from '../support/time.js';
+import { DAY, MINUTE } from '../../dev/time.js';
 
 test('offline from a cold start, the saved bill can be copied and scanned', async ({
   phone,

@@ -1,6 +1,6 @@
 // What goes wrong when taps, switches and answers cross each other.
 import { expect, LOGINS, PASSWORDS, test } from '../support/test.js';
-import { MINUTE } from '../support/time.js';
+import { MINUTE } from '../../dev/time.js';
 
 test("a code that comes late does not replace another contract's on the clipboard", async ({
   phone,

@@ -1,6 +1,6 @@
 import { billingDay, endOfBillingDay } from '@lampejo/domain/dates';
 import { expect, LOGINS, test } from '../support/test.js';
-import { DAY, MINUTE } from '../support/time.js';
+import { DAY, MINUTE } from '../../dev/time.js';
 
 test('each tab has its count and total, with far instalments folded and a chart of what was paid', async ({
   phone,

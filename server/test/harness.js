@@ -3,6 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { hashDocument, readDocument } from '@lampejo/domain/documents';
 import { PASSWORDS } from '../../dev/fixtures/logins.js';
 import { startThrowawayStack } from '../../dev/stack.js';
+import { MINUTE } from '../../dev/time.js';
 
 export {
   LOGINS,
@@ -10,9 +11,7 @@ export {
   UNKNOWN_DOCUMENT,
 } from '../../dev/fixtures/logins.js';
 
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+export { DAY, HOUR, MINUTE } from '../../dev/time.js';
 
 export const docHashOf = document =>
   hashDocument(readDocument(document).number);

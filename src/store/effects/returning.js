@@ -35,15 +35,17 @@ export function catchUpOnReturn({ store, watch, push }) {
       watch(selectForeground, foreground =>
         foreground ? catchUp(onFocus) : dispatch(onFocusLost()),
       );
-      watch(
-        selectOffline,
-        offline => offline || timer || paced(() => catchUp(onOnline)),
-      );
+      watch(selectOffline, offline => {
+        if (!offline && !timer) {
+          paced(() => catchUp(onOnline));
+        }
+      });
       // What failed with an expired token can work with its renewal.
-      watch(
-        selectSignIns,
-        (now, before) => now && before && dispatch(onOnline()),
-      );
+      watch(selectSignIns, (signIns, earlierSignIns) => {
+        if (signIns && earlierSignIns) {
+          dispatch(onOnline());
+        }
+      });
     },
   );
 
