@@ -147,6 +147,14 @@ export const invoices = {
       await announce(world, ids);
     },
 
+    async repriceInvoice(world, { amountCents, ...ids }) {
+      Object.assign(invoiceOf(world, ids), {
+        amountCents,
+        items: [{ description: 'Valor renegociado', amountCents }],
+      });
+      await announce(world, ids);
+    },
+
     /** Adds `count` monthly invoices after the last one, and returns them. */
     async issueInvoices(world, { count = 1, ...ids }) {
       const contract = world.contract(ids);

@@ -37,7 +37,8 @@ test('a code made on request is there ahead of the tap, and is never offered onc
   provider,
 }) => {
   await page.clock.install();
-  await phone.signIn(LOGINS.twoProviders, 'vale-net');
+  const contract = await phone.signIn(LOGINS.twoProviders, 'vale-net');
+  const { invoiceId } = provider.readInvoice(contract);
   await expect
     .poll(async () => (await phone.everythingStored()).match(/cobv/g)?.length)
     .toBe(2);
@@ -59,6 +60,7 @@ test('a code made on request is there ahead of the tap, and is never offered onc
   const renewed = await scanQr(page);
   expect(readPix(renewed).payment).toBe('dynamic');
   expect(renewed).not.toBe(first);
+  expect(provider.countCalls(`${invoiceId}/pix`)).toBe(2);
 });
 
 test('with a corrupt PIX, Home says so and leads with the boleto', async ({

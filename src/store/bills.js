@@ -1,6 +1,7 @@
+import { billingDay } from '@lampejo/domain/dates';
 import { shownCents, sortInvoices } from '@lampejo/domain/invoices';
 import { createSelector } from '@reduxjs/toolkit';
-import { invoicesApi, issuedPixRecord } from '../api/invoices';
+import { invoicesApi } from '../api/invoices';
 import { contractIds } from './contractKey';
 import { contractRecord } from './contractRecord';
 import { selectToday } from './device';
@@ -8,8 +9,23 @@ import { selectToday } from './device';
 /** When the subscriber said "Já paguei", by invoice id. Only the provider says paid. */
 const paidMarksRecord = contractRecord('paidMarks', {});
 
+/** Codes that the provider made on request, by invoice id, each with the amount it was made for. */
+export const issuedPixRecord = contractRecord('issuedPix', {});
+
 export const selectInvoiceAnswer = (state, contract) =>
   invoicesApi.endpoints.getInvoices.select(contractIds(contract))(state).data;
+
+/** The day that the list, and so its fees, came from the provider, when that is not today. */
+export const selectListDay = createSelector(
+  [
+    (state, contract) => selectInvoiceAnswer(state, contract)?.fetchedAt,
+    selectToday,
+  ],
+  (fetchedAt, today) => {
+    const day = fetchedAt && billingDay(fetchedAt);
+    return day === today ? undefined : day;
+  },
+);
 
 /** Whether an unpaid bill still calls for money, as far as this phone knows. */
 export const isOwed = invoice =>
@@ -39,6 +55,15 @@ export const selectBills = createSelector(
   ],
   (invoices, marks, today) => invoices && toBills(invoices, marks, today),
 );
+
+export const findBill = (bills, invoiceId) =>
+  bills &&
+  [...bills.unpaid, ...bills.paid, ...bills.cancelled].find(
+    invoice => invoice.invoiceId === invoiceId,
+  );
+
+export const selectBill = (state, contract, invoiceId) =>
+  findBill(selectBills(state, contract), invoiceId);
 
 export const markAsPaid = (contract, { invoiceId }, marked) =>
   paidMarksRecord.update(contract, marks => ({

@@ -1,7 +1,12 @@
 import { needsPix, usablePix } from '@lampejo/domain/payment-codes';
 import { fetchNow, refresh } from '../api/api';
-import { invoicesApi, issuedPixRecord } from '../api/invoices';
-import { selectBills } from './bills';
+import { pixApi } from '../api/pix';
+import {
+  issuedPixRecord,
+  selectBill,
+  selectBills,
+  selectListDay,
+} from './bills';
 import { contractIds } from './contractKey';
 
 const RETRY_MS = 60_000;
@@ -9,38 +14,48 @@ const RETRY_MS = 60_000;
 export const selectIssuedPix = (state, contract, { invoiceId }) =>
   issuedPixRecord.select(state, contract)[invoiceId];
 
-export const pixRequestFor = (
-  contract,
-  { invoiceId, status, amountCents, amountDueCents },
-) => ({
+export const pixRequestFor = (contract, { invoiceId }) => ({
   ...contractIds(contract),
-  invoice: { invoiceId, status, amountCents, amountDueCents },
+  invoiceId,
 });
 
-export const requestPix = (contract, invoice) =>
+const fetchPix = (contract, invoice) =>
   fetchNow('issuePix', pixRequestFor(contract, invoice));
 
-/** The saved code with no wait, else a new one. Resolves to `{offer}` or `{error}`. */
+/** A new code charges today's amount, so today's list is asked for along with it. */
+export const requestPix = (contract, invoice) => (dispatch, getState) => {
+  if (selectListDay(getState(), contract)) {
+    dispatch(fetchNow('getInvoices', contract));
+  }
+  return dispatch(fetchPix(contract, invoice));
+};
+
+function savedPix(state, contract, { invoiceId }) {
+  const invoice = selectBill(state, contract, invoiceId);
+  const offer =
+    invoice &&
+    usablePix(invoice, selectIssuedPix(state, contract, invoice), Date.now());
+  return offer && { offer, invoice };
+}
+
+/**
+ * The saved code with no wait, else a new one. Resolves to `{error}`, or to
+ * `{offer, invoice}` with the bill as it stands by then.
+ */
 export const obtainPix = (contract, invoice) => async (dispatch, getState) => {
-  const saved = () =>
-    usablePix(
-      invoice,
-      selectIssuedPix(getState(), contract, invoice),
-      Date.now(),
-    );
+  const saved = () => savedPix(getState(), contract, invoice);
   const { error } = saved()
     ? {}
     : await dispatch(requestPix(contract, invoice));
   if (error?.code === 'not_payable') {
     dispatch(refresh('getInvoices', contract));
   }
-  const offer = saved();
-  return offer ? { offer } : { error: error ?? { code: 'pix_unavailable' } };
+  return saved() ?? { error: error ?? { code: 'pix_unavailable' } };
 };
 
 function isWorthAsking(state, contract, invoice) {
   const now = Date.now();
-  const last = invoicesApi.endpoints.issuePix.select(
+  const last = pixApi.endpoints.issuePix.select(
     pixRequestFor(contract, invoice),
   )(state);
   // A provider that has just refused is not asked again at every check. A tap still asks.
@@ -58,6 +73,6 @@ export const preparePixCodes = contract => (dispatch, getState) => {
   return Promise.all(
     [...overdue, ...open.slice(0, 1)]
       .filter(invoice => isWorthAsking(getState(), contract, invoice))
-      .map(invoice => dispatch(requestPix(contract, invoice))),
+      .map(invoice => dispatch(fetchPix(contract, invoice))),
   );
 };

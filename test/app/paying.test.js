@@ -22,7 +22,7 @@ beforeEach(async () => {
 });
 
 test('from launch, one tap copies the PIX with no request answered, and screen readers hear it', async () => {
-  world.phone.services.httpAdapter = () => new Promise(() => {});
+  world.intercept(() => new Promise(() => {}));
   await world.launch();
   fireEvent.press(
     await screen.findByRole('button', { name: 'Copiar código PIX' }),

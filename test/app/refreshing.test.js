@@ -8,13 +8,10 @@ import { LOGINS, setUpWorld } from '../support/world';
 const world = setUpWorld();
 const [contract] = LOGINS.upToDate.contracts;
 
-/** Puts `answer(config, send)` in the way of every call for the invoice list. */
-function interceptInvoices(answer) {
-  const { services } = world.phone;
-  const send = services.httpAdapter;
-  services.httpAdapter = config =>
-    config.url === '/invoices' ? answer(config, send) : send(config);
-}
+const interceptInvoices = answer =>
+  world.intercept((config, send) =>
+    config.url === '/invoices' ? answer(config, send) : send(config),
+  );
 
 test('a contract that left the screen keeps its bills across a return to the app', async () => {
   await world.launch();

@@ -100,15 +100,14 @@ test('signing out offline clears the phone now and tells the server later', asyn
 
 test('a reply that lands after sign-out is not saved', async () => {
   const contract = await signedInWithBills();
-  const { httpAdapter } = world.phone.services;
   let signedOut;
-  world.phone.services.httpAdapter = async config => {
-    const response = await httpAdapter(config);
+  world.intercept(async (config, send) => {
+    const response = await send(config);
     if (config.url === '/invoices') {
       await (signedOut = world.dispatch(unlinkContracts([contract])));
     }
     return response;
-  };
+  });
   await world.start();
   await world.dispatch(fetchNow('getInvoices', contract));
   await signedOut;

@@ -41,6 +41,13 @@ export function setUpWorld() {
       world.phone = createFakePhone(world.stack.url);
     },
 
+    /** Puts `answer(config, send)` in the way of every call, from the next start. */
+    intercept(answer) {
+      const { services } = world.phone;
+      const send = services.httpAdapter;
+      services.httpAdapter = config => answer(config, send);
+    },
+
     dispatch: action => world.runtime.store.dispatch(action),
     select: (selector, ...args) =>
       selector(world.runtime.store.getState(), ...args),

@@ -24,6 +24,11 @@ export function Billing() {
           input={{ quietly: true }}
         />
         <Action label="Cancel" name="cancelInvoice" />
+        <Action
+          label="Lower to R$ 50"
+          name="repriceInvoice"
+          input={{ amountCents: 5000 }}
+        />
       </Group>
       <Group label="Issue">
         <Action label="One invoice" name="issueInvoices" />

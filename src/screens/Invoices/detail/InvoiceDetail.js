@@ -9,8 +9,9 @@ import {
   TitleBar,
   useContractName,
 } from '../../../components';
+import { findBill } from '../../../store/bills';
 import { invoiceTitle } from '../invoiceText';
-import { findBill, useBills } from '../useBills';
+import { useBills } from '../useBills';
 import { PaidInvoice } from './PaidInvoice';
 import { UnpaidInvoice } from './UnpaidInvoice';
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { toast, useAsk } from '../../../components';
 import { useContract } from '../../../store/ActiveContract';
+import { findBill } from '../../../store/bills';
 import { selectForeground } from '../../../store/device';
 import {
   forgetCopy,
@@ -15,7 +16,7 @@ import {
 import { useChecking } from '../../../hooks/useChecking';
 import { at, useNow } from '../../../hooks/useNow';
 import { invoiceTitle } from '../invoiceText';
-import { findBill, useSavedBills } from '../useBills';
+import { useSavedBills } from '../useBills';
 
 /** Draws nothing. It follows the bill whose code was last copied, and tells how that ended. */
 export function PaymentWatch() {

@@ -16,13 +16,14 @@ import {
   useOutdatedCause,
 } from '../../../components';
 import { gradients, palette, space } from '../../../constants';
+import { useChecking } from '../../../hooks/useChecking';
 import { useLink } from '../../../store/ActiveContract';
+import { findBill } from '../../../store/bills';
 import { invoiceTitle } from '../invoiceText';
-import { findBill, useBills } from '../useBills';
+import { useBills } from '../useBills';
 import { useAmountDateText } from './billNotes';
 import { PayButton } from './PayButton';
 import { QrPanel } from './QrPanel';
-import { useChecking } from '../../../hooks/useChecking';
 
 function Bill({ invoice }) {
   const { provider } = useLink();

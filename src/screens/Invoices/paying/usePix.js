@@ -1,7 +1,7 @@
 import { usablePix } from '@lampejo/domain/payment-codes';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { invoicesApi } from '../../../api/invoices';
+import { pixApi } from '../../../api/pix';
 import { useContract } from '../../../store/ActiveContract';
 import {
   pixRequestFor,
@@ -21,7 +21,7 @@ export function usePix(invoice) {
   const issued = useSelector(state =>
     selectIssuedPix(state, contract, invoice),
   );
-  const request = invoicesApi.endpoints.issuePix.useQueryState(
+  const request = pixApi.endpoints.issuePix.useQueryState(
     pixRequestFor(contract, invoice),
   );
   const offer = usablePix(invoice, issued, Date.now());

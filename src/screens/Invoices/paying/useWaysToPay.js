@@ -43,8 +43,10 @@ export function useWaysToPay(invoice, { unguarded } = {}) {
 
   // A code that comes late must not land on the clipboard under another bill.
   const withPix = deliver => async isStillWanted => {
-    const { offer, error } = await store.dispatch(obtainPix(contract, invoice));
-    return isStillWanted() && (offer ? deliver(offer) : toastError(error));
+    const pix = await store.dispatch(obtainPix(contract, invoice));
+    return (
+      isStillWanted() && (pix.offer ? deliver(pix) : toastError(pix.error))
+    );
   };
 
   const copyCode = (kind, code, caveats) =>
@@ -62,9 +64,11 @@ export function useWaysToPay(invoice, { unguarded } = {}) {
   return {
     boleto,
     copyPix: handingOver(
-      withPix(offer => copyCode('pix', offer.code, pixCaveats(offer, invoice))),
+      withPix(pix =>
+        copyCode('pix', pix.offer.code, pixCaveats(pix.offer, pix.invoice)),
+      ),
     ),
-    sendPix: handingOver(withPix(offer => send(offer.code))),
+    sendPix: handingOver(withPix(({ offer }) => send(offer.code))),
     copyBoleto: handingOver(() =>
       copyCode('boleto', boleto.digits, boletoCaveats(boleto, invoice)),
     ),
