@@ -40,6 +40,46 @@ test('a question closes when a notification leads to another contract', async ({
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+for (const [whose, providerId, contractName] of [
+  ['its own', 'serra-azul', 'Serra Azul Fibra ·'],
+  ["another contract's", 'vale-net', 'Vale Net ·'],
+]) {
+  test(`unsaved Wi-Fi changes are not lost to ${whose} notification without a question`, async ({
+    phone,
+    provider,
+  }) => {
+    const contract = LOGINS.twoProviders.contracts.find(
+      ids => ids.providerId === providerId,
+    );
+    async function tapNewInvoiceNotice() {
+      await provider.issueInvoices(contract);
+      await phone
+        .notification('Sua nova fatura chegou')
+        .getByText('Sua nova fatura')
+        .click();
+    }
+    await phone.signIn(LOGINS.twoProviders, 'vale-net');
+    await expect(phone.button('Copiar código PIX')).toBeVisible();
+    await phone.addProvider(LOGINS.twoProviders, 'serra-azul');
+    await expect(phone.button('Copiar código PIX')).toBeVisible();
+    await phone.tap('Meu Wi-Fi');
+    await phone.field('Nome do Wi-Fi').fill('Casa Nova');
+
+    await tapNewInvoiceNotice();
+    await phone.answer('Continuar');
+    await expect(phone.field('Nome do Wi-Fi')).toHaveValue('Casa Nova');
+    await phone.tap('Voltar');
+    await phone.answer('Sair');
+    await phone.tap('Meu Wi-Fi');
+    await phone.field('Nome do Wi-Fi').fill('Casa Nova');
+
+    await tapNewInvoiceNotice();
+    await phone.answer('Sair');
+    await expect(phone.heading(/^Fatura de/)).toBeVisible();
+    await expect(phone.text(contractName)).toBeVisible();
+  });
+}
+
 test('the second half of a double tap does not answer a question', async ({
   phone,
   page,

@@ -2,13 +2,16 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { accessScreens } from '../screens/Access';
-import { useLink } from '../store/ActiveContract';
-import { destinationReached, selectDestination } from '../store/destination';
+import { useContract, useLink } from '../store/ActiveContract';
+import { isSameContract } from '../store/contractKey';
+import { destinationCleared, selectDestination } from '../store/destination';
+import { switchContract } from '../store/links';
 
 /** Follows what moves the subscriber from outside a screen: a token that expires or is renewed, or `openScreen`. */
 export function useRedirects() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const contract = useContract();
   const { expired, tokenId } = useLink();
   const lastTokenId = useRef(tokenId);
   const destination = useSelector(selectDestination);
@@ -37,10 +40,19 @@ export function useRedirects() {
   }, [tokenId, navigation]);
 
   useEffect(() => {
-    if (destination) {
-      dispatch(destinationReached());
-      navigation.popTo('Tabs');
-      navigation.navigate(destination.name, destination.params);
+    if (!destination) {
+      return undefined;
     }
-  }, [destination, dispatch, navigation]);
+    function go() {
+      if (isSameContract(contract, destination.contract)) {
+        dispatch(destinationCleared());
+        navigation.navigate(destination.name, destination.params);
+      } else {
+        dispatch(switchContract(destination.contract));
+      }
+    }
+    // A screen with unsaved changes holds this up with its question.
+    navigation.popTo('Tabs');
+    return navigation.isFocused() ? go() : navigation.addListener('focus', go);
+  }, [contract, destination, dispatch, navigation]);
 }

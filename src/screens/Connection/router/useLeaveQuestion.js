@@ -1,11 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { useAsk } from '../../../components';
+import { destinationCleared } from '../../../store/destination';
 
 /** Asks before leaving unsaved changes behind. They hold a password, so no draft is kept. */
 export function useLeaveQuestion(unsaved) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const ask = useAsk();
 
   usePreventRemove(unsaved, async ({ data }) => {
@@ -18,6 +21,9 @@ export function useLeaveQuestion(unsaved) {
     });
     if (leaving) {
       navigation.dispatch(data.action);
+    } else {
+      // If a notification asked to leave, it must not take over at a later back.
+      dispatch(destinationCleared());
     }
   });
 }
