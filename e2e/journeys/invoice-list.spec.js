@@ -104,3 +104,23 @@ test('Home tells no invoices yet from all paid, and neither from an unreadable l
   await expect(phone.text('Pode faltar alguma fatura.')).toBeVisible();
   await expect(phone.text('Tudo pago')).toHaveCount(0);
 });
+
+test('a bill of R$ 0,00 is no debt, and no code is made for it', async ({
+  phone,
+  provider,
+}) => {
+  const [contract] = LOGINS.suspended.contracts;
+  provider.setPixMode({ ...contract, mode: 'onRequest' });
+  for (const invoiceId of ['5307-11', '5307-12', '5307-13']) {
+    await provider.repriceInvoice({ ...contract, invoiceId, amountCents: 0 });
+  }
+  await phone.signIn(LOGINS.suspended);
+  await expect.poll(() => provider.countCalls('5307-14/pix')).toBe(1);
+  await expect(phone.text(/^Internet suspensa$/)).toBeVisible();
+
+  await phone.openTab('Faturas');
+  await phone.tap('Vence em 3 dias');
+  await expect(phone.text('Esta fatura está zerada.')).toBeVisible();
+  await expect(phone.button(/código|QR/)).toHaveCount(0);
+  expect(provider.countCalls('/pix')).toBe(1);
+});

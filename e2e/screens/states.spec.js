@@ -79,7 +79,7 @@ test('a speed test under way, and a Wi-Fi change with no answer', async ({
   await capture('network-unsure');
 });
 
-test('an incomplete list, a stale one and a cancelled invoice', async ({
+test('an incomplete list, a stale one, a cancelled invoice and a free one', async ({
   phone,
   provider,
   capture,
@@ -95,6 +95,12 @@ test('an incomplete list, a stale one and a cancelled invoice', async ({
   await phone.tap('Vence em 3 dias');
   await expect(phone.heading('Fatura cancelada')).toBeVisible();
   await capture('invoice-cancelled');
+
+  await provider.repriceInvoice({ ...contract, amountCents: 0, quietly: true });
+  await phone.tap('Voltar');
+  await phone.button(/Vence em 3\d dias/).click();
+  await expect(phone.heading('Nada a pagar')).toBeVisible();
+  await capture('invoice-free');
 
   provider.setFailure({ ...contract, mode: 'down' });
   await phone.launch();

@@ -39,13 +39,15 @@ function toBills(invoices, marks, today) {
   const bills = sortInvoices(today, invoices.map(withMark));
   return {
     ...bills,
+    arrears: bills.overdue.filter(shownCents),
     next: bills.overdue.find(isOwed) ?? bills.unpaid.find(shownCents),
   };
 }
 
 /**
  * A contract's invoices grouped by today's status (see `sortInvoices`) with the
- * `next` to pay, or undefined before the first list. A bill marked as paid has `markedPaidAt`.
+ * `next` to pay, or undefined before the first list. `arrears` leaves out of the
+ * overdue those of R$ 0,00. A bill marked as paid has `markedPaidAt`.
  */
 export const selectBills = createSelector(
   [

@@ -1,3 +1,4 @@
+import { shownCents } from '@lampejo/domain/invoices';
 import { needsPix, usablePix } from '@lampejo/domain/payment-codes';
 import { fetchNow, refresh } from '../api/api';
 import { pixApi } from '../api/pix';
@@ -69,9 +70,9 @@ function isWorthAsking(state, contract, invoice) {
 
 /** Fetches the missing codes of the overdue bills and the next open one. */
 export const preparePixCodes = contract => (dispatch, getState) => {
-  const { overdue = [], open = [] } = selectBills(getState(), contract) ?? {};
+  const { arrears = [], open = [] } = selectBills(getState(), contract) ?? {};
   return Promise.all(
-    [...overdue, ...open.slice(0, 1)]
+    [...arrears, ...open.filter(shownCents).slice(0, 1)]
       .filter(invoice => isWorthAsking(getState(), contract, invoice))
       .map(invoice => dispatch(fetchPix(contract, invoice))),
   );

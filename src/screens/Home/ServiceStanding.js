@@ -11,7 +11,7 @@ export function ServiceStanding({ bills, incomplete }) {
   const { t } = useTranslation();
   const link = useLink();
   const { state, trustUnlock } = link;
-  const owing = bills?.overdue.length > 0;
+  const owing = bills?.arrears.length > 0;
 
   if (isBlocked(link)) {
     const advice =

@@ -7,11 +7,11 @@ import { selectLink } from '../../../store/links';
 // What to act on first, when several things are wrong.
 const CAUSES = ['cancelled', 'debt', 'blocked', 'outage', 'down', 'unknown'];
 
-function billingFinding({ state }, overdue, list) {
+function billingFinding({ state }, arrears, list) {
   if (!isBlocked({ state })) {
     return state === 'cancelled' ? 'cancelled' : 'fine';
   }
-  if (overdue?.length > 0) {
+  if (arrears?.length > 0) {
     return 'debt';
   }
   return list && !list.incomplete ? 'blocked' : 'unknown';
@@ -38,7 +38,7 @@ export const diagnose = contract => async (dispatch, getState) => {
   if (terms) {
     checks.billing = billingFinding(
       terms,
-      selectBills(getState(), contract)?.overdue,
+      selectBills(getState(), contract)?.arrears,
       list,
     );
     checks.network = terms.outage ? 'outage' : 'fine';

@@ -8,7 +8,7 @@ import { placeOf } from '../../../utils/names';
 
 export function ContractChoice({ link, links, selected, onPress }) {
   const { t } = useTranslation();
-  const count = useSelector(state => selectBills(state, link)?.overdue.length);
+  const count = useSelector(state => selectBills(state, link)?.arrears.length);
   const { provider, customerName, planName } = link;
   const place = placeOf(link, links);
   // The title is whichever tells this contract from the others.

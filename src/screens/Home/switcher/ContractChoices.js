@@ -31,7 +31,7 @@ export function ContractChoices({ links, active, searchable, onAdd, onDone }) {
   const urgency = link =>
     isSameContract(link, active)
       ? 2
-      : Number(selectBills(opening, link)?.overdue.length > 0);
+      : Number(selectBills(opening, link)?.arrears.length > 0);
   const found = searchable
     ? links
         .filter(link => matches(search, link))

@@ -1,3 +1,4 @@
+import { isUnpaid, shownCents } from '@lampejo/domain/invoices';
 import { formatMoney } from '@lampejo/domain/money';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,6 +13,7 @@ import {
 import { findBill } from '../../../store/bills';
 import { invoiceTitle } from '../invoiceText';
 import { useBills } from '../useBills';
+import { FreeInvoice } from './FreeInvoice';
 import { PaidInvoice } from './PaidInvoice';
 import { UnpaidInvoice } from './UnpaidInvoice';
 
@@ -63,12 +65,15 @@ function UnknownInvoice({ query, bar, navigation }) {
   );
 }
 
-const VIEWS = {
-  open: UnpaidInvoice,
-  overdue: UnpaidInvoice,
-  paid: PaidInvoice,
-  cancelled: CancelledInvoice,
-};
+function viewOf(invoice) {
+  if (!invoice) {
+    return UnknownInvoice;
+  }
+  if (isUnpaid(invoice)) {
+    return shownCents(invoice) > 0 ? UnpaidInvoice : FreeInvoice;
+  }
+  return invoice.status === 'paid' ? PaidInvoice : CancelledInvoice;
+}
 
 /** Takes `invoiceId`, and `copyPix` to run the copy on arrival. */
 export function InvoiceDetail({ navigation, route }) {
@@ -76,7 +81,7 @@ export function InvoiceDetail({ navigation, route }) {
   const { invoiceId, copyPix } = route.params;
   const { query, bills } = useBills();
   const invoice = findBill(bills, invoiceId);
-  const View = VIEWS[invoice?.status] ?? UnknownInvoice;
+  const View = viewOf(invoice);
   const bar = (
     <TitleBar
       title={invoice ? invoiceTitle(invoice) : t('invoices.title')}

@@ -44,7 +44,7 @@ export function PaidInvoice({ invoice, bills, query, bar }) {
       <Confirmation ref={confirmation} invoice={invoice}>
         <ServiceAfterPayment
           invoice={invoice}
-          stillOverdue={bills.overdue.length > 0}
+          stillOverdue={bills.arrears.length > 0}
         />
       </Confirmation>
       <Columns>
