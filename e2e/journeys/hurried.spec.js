@@ -89,6 +89,7 @@ test('the second half of a double tap does not answer a question', async ({
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await phone.signIn(LOGINS.suspended);
   await expect(phone.text('Internet suspensa por atraso')).toBeVisible();
+  await phone.callsAnswered();
   await page.clock.pauseAt(Date.now() + MINUTE);
   await phone.tap('Liberar por 3 dias');
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { PASSWORDS } from '../../dev/fixtures/logins.js';
 import { PROVIDERS } from '../../dev/fixtures/providers.js';
+import { watchCalls } from './calls.js';
 
 const UNREGISTERED_SESSIONS =
   'SELECT link_id FROM sessions EXCEPT SELECT link_id FROM push_registrations';
@@ -46,8 +47,12 @@ export function drivePhone(page, stack) {
         window.dispatchEvent(new StorageEvent('storage', { key }));
       }, changes),
 
+    /** Comes before a jump of the clock, which would time out a call in flight. */
+    callsAnswered: watchCalls(page),
+
     /** Moves the phone's and the server's clocks together. Needs `page.clock.install()` before launch. */
     async passTime(ms) {
+      await phone.callsAnswered();
       stack.clock.advance(ms);
       await page.clock.fastForward(ms);
     },
