@@ -3,6 +3,7 @@ import { expect, LOGINS, PASSWORDS, test } from '../support/test.js';
 test.use({ viewport: { width: 1400, height: 900 } });
 
 test('the control panel plays the provider, the agent and the phone', async ({
+  phone,
   page,
 }) => {
   await page.goto('/');
@@ -16,6 +17,7 @@ test('the control panel plays the provider, the agent and the phone', async ({
   await tap('Entrar');
   await expect(app.getByText('Nenhuma fatura ainda')).toBeVisible();
 
+  await phone.listening();
   await control('One invoice');
   await expect(app.getByText('Vence em 10 dias')).toBeVisible();
   await control('Mark paid');

@@ -134,6 +134,12 @@ export function drivePhone(page, stack) {
       await phone.tap(/^Entrar$/);
     },
 
+    /** Waits until what the provider does would be pushed to the phone. */
+    listening: () =>
+      expect
+        .poll(() => stack.context.db.rows(UNREGISTERED_SESSIONS))
+        .toEqual([]),
+
     /** From Identify to Home. */
     async link(login, providerId = login.contracts[0].providerId) {
       const { name } = PROVIDERS.find(
@@ -147,10 +153,7 @@ export function drivePhone(page, stack) {
       }
       await phone.enterPassword(PASSWORDS[providerId]);
       await expect(phone.button('Trocar de contrato')).toContainText(name);
-      // What the provider does from here on must find the phone listening.
-      await expect
-        .poll(() => stack.context.db.rows(UNREGISTERED_SESSIONS))
-        .toEqual([]);
+      await phone.listening();
     },
 
     /** From a fresh install to Home. Resolves to the active contract's ids. */
