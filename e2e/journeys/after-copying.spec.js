@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, LOGINS, test } from '../support/test.js';
-import { MINUTE, SECOND } from '../../dev/time.js';
+import { HOUR, MINUTE, SECOND } from '../../dev/time.js';
 
 test('back from the bank, the confirmation leads on, and says service is back only when it is', async ({
   phone,
@@ -83,24 +83,31 @@ test('"Já paguei" marks the bill, guards a second copy, can be undone, and lead
   await expect(phone.button('Já paguei')).toBeVisible();
 });
 
-test('copying a saved bill that was already paid brings a warning, in the bank too', async ({
-  phone,
-  provider,
-}) => {
-  const contract = await phone.signIn(LOGINS.upToDate);
-  await expect(phone.button('Copiar código PIX')).toBeVisible();
-  await provider.payInvoice({ ...contract, quietly: true });
+for (const [clock, behindMs] of [
+  ['right', 0],
+  ['an hour slow', HOUR],
+]) {
+  test(`copying a saved bill that was already paid brings a warning, in the bank too, on a clock that is ${clock}`, async ({
+    phone,
+    provider,
+    stack,
+  }) => {
+    stack.clock.advance(behindMs);
+    const contract = await phone.signIn(LOGINS.upToDate);
+    await expect(phone.button('Copiar código PIX')).toBeVisible();
+    await provider.payInvoice({ ...contract, quietly: true });
 
-  const release = await phone.holdCalls('invoices');
-  await phone.launch();
-  await phone.tap('Copiar código PIX');
-  await expect(phone.toast('Código PIX copiado')).toBeVisible();
-  await phone.set({ foreground: false });
-  release();
-  await expect(phone.notification('Esta fatura já está paga')).toBeVisible();
-  await phone.set({ foreground: true });
-  await expect(phone.text('não pague de novo')).toBeVisible();
-});
+    const release = await phone.holdCalls('invoices');
+    await phone.launch();
+    await phone.tap('Copiar código PIX');
+    await expect(phone.toast('Código PIX copiado')).toBeVisible();
+    await phone.set({ foreground: false });
+    release();
+    await expect(phone.notification('Esta fatura já está paga')).toBeVisible();
+    await phone.set({ foreground: true });
+    await expect(phone.text('não pague de novo')).toBeVisible();
+  });
+}
 
 test('Home moves on to the next overdue bill once one is marked as paid', async ({
   phone,

@@ -13,7 +13,8 @@ export const watchedUntil = copy => (copy ? copy.at + TRIP_TO_BANK_MS : 0);
 
 /**
  * `{invoiceId, at}` for the bill whose code was last handed over, until it is
- * settled. It gains `confirmedOpen` once the provider has called it unpaid since.
+ * settled. It gains `confirmedOpen` once the provider has called it unpaid since,
+ * and `slowByMs` if the phone's clock then proves to be behind the server's.
  */
 export const lastCopyRecord = contractRecord('lastCopy', null);
 
@@ -32,9 +33,10 @@ export const forgetCopy = contract =>
 
 /** For a settled bill: the warning `{title, body}` if its copied code must not be used, else null. */
 export function warningAbout({ status, paidAt, referenceMonth }, copy) {
+  const copiedAt = copy.at + (copy.slowByMs ?? 0);
   // Some providers know only the day of a payment, so `paidAt` alone cannot tell.
   const paidWithThisCopy =
-    status === 'paid' && (copy.confirmedOpen || Date.parse(paidAt) >= copy.at);
+    status === 'paid' && (copy.confirmedOpen || Date.parse(paidAt) >= copiedAt);
   return paidWithThisCopy
     ? null
     : {
@@ -45,44 +47,50 @@ export function warningAbout({ status, paidAt, referenceMonth }, copy) {
       };
 }
 
+const warnInBank =
+  (contract, { invoiceId, at }, warning) =>
+  (dispatch, getState, { services }) =>
+    services.notifications
+      .show({
+        ...warning,
+        id: `copy:${at}`,
+        category: 'invoice',
+        sender: senderName(
+          selectLink(getState(), contract),
+          selectLinks(getState()),
+        ),
+        data: { ...contract, invoiceId },
+      })
+      // If it cannot be shown, the dialog still waits for their return.
+      .catch(() => {});
+
 /** Holds a new list against the last copy. Someone already in the bank's app is warned there. */
 export const followCopy =
-  (contract, { invoices, stale }) =>
-  async (dispatch, getState, { services }) => {
-    const state = getState();
-    const copy = lastCopyRecord.select(state, contract);
+  (contract, { invoices, stale, fetchedAt }) =>
+  (dispatch, getState) => {
+    const copy = lastCopyRecord.select(getState(), contract);
     const invoice =
       Date.now() < watchedUntil(copy) &&
       invoices.find(({ invoiceId }) => invoiceId === copy.invoiceId);
-    if (!invoice) {
+    if (!invoice || copy.warned) {
       return;
     }
-    const note = fact =>
-      dispatch(
-        lastCopyRecord.update(contract, () =>
-          copy[fact] ? copy : { ...copy, [fact]: true },
-        ),
-      );
-    const warning = !isUnpaid(invoice) && warningAbout(invoice, copy);
+    const note = facts =>
+      dispatch(lastCopyRecord.update(contract, () => ({ ...copy, ...facts })));
 
-    if (isUnpaid(invoice) && !stale) {
-      await note('confirmedOpen');
-    } else if (warning && !copy.warned && !selectForeground(state)) {
-      await note('warned');
-      const sender = senderName(
-        selectLink(state, contract),
-        selectLinks(state),
+    if (!isUnpaid(invoice)) {
+      const slowByMs = Math.max(
+        copy.slowByMs ?? 0,
+        Date.parse(fetchedAt) - Date.now(),
       );
-      const data = { ...contract, invoiceId: invoice.invoiceId };
-      // If it cannot be shown, the dialog still waits for their return.
-      await services.notifications
-        .show({
-          ...warning,
-          id: `copy:${copy.at}`,
-          category: 'invoice',
-          sender,
-          data,
-        })
-        .catch(() => {});
+      const warning =
+        !selectForeground(getState()) &&
+        warningAbout(invoice, { ...copy, slowByMs });
+      note({ slowByMs, warned: Boolean(warning) });
+      if (warning) {
+        dispatch(warnInBank(contract, copy, warning));
+      }
+    } else if (!stale && !copy.confirmedOpen) {
+      note({ confirmedOpen: true });
     }
   };
