@@ -6,5 +6,7 @@ CREATE TABLE stored_copies (
   body json NOT NULL,
   digest text NOT NULL,
   fetched_at timestamptz NOT NULL,
+  -- Recognizes the provider's bytes that the body was made from.
+  fingerprint json,
   PRIMARY KEY (link_id, resource)
 );

@@ -22,12 +22,13 @@ const contractFrom = call => ({
       .get(link.providerId)
       .platform.call(call, { params: link });
     // Whatever else a provider sends, a document perhaps, is not ours to store.
-    return Object.fromEntries(
+    const value = Object.fromEntries(
       Object.keys(contract.properties).map(name => [
         name,
         answer[name] ?? null,
       ]),
     );
+    return { value };
   },
 });
 

@@ -1,79 +1,86 @@
-import { hash } from 'node:crypto';
 import { outranks } from '@lampejo/domain/freshness';
 import { LRUCache } from 'lru-cache';
 import { batched } from '../database/batched.js';
-import { readCopy, readVersions, saveCopy, touchCopy } from './copy-table.js';
+import { Copy, toBody } from './copy.js';
+import {
+  readCopies,
+  readVersions,
+  saveCopy,
+  touchCopies,
+} from './copy-table.js';
 
 // Reads rewrite an unchanged copy's date at most this often.
 const TOUCH_EVERY_MS = 60_000;
-// Counted as JSON. With the answers that they came from, they take about five times that.
 const REMEMBERED_BYTES = 32 * 1024 * 1024;
 
 const keyOf = ({ name }, { linkId }) => `${name}:${linkId}`;
 
 /**
  * Reads through to the provider and keeps the last good answer. Each method gives
- * `{value, fetchedAt, stale}`, and values are shared, so never change one. A resource has:
+ * a Copy. A resource has:
  * - `name`
- * - `fetch(context, link, last)`, which may return the `last` value itself if nothing changed
+ * - `fetch(context, link, knownFingerprint)`, which resolves to `{value, fingerprint?}`,
+ *   or to null if the provider's answer has the `await knownFingerprint()`
  * - perhaps `onChange(context, tx, link, before, after)`
  */
 export function createStoredCopies(context) {
   const { db, clock, metrics } = context;
   const inFlight = new Map();
   const versionOf = batched(wanted => readVersions(db, wanted));
-  // Saves work and decides nothing: the database's digest says whether an entry is current.
-  const memory = new LRUCache({ maxSize: REMEMBERED_BYTES });
+  const copyOf = batched(wanted => readCopies(db, wanted));
+  const touch = batched(touches => touchCopies(db, touches));
+  // Saves work and decides nothing: the database's digest says whether a body is current.
+  const bodies = new LRUCache({
+    maxSize: REMEMBERED_BYTES,
+    // A small Buffer holds on to the whole block that it was cut from.
+    sizeCalculation: ({ json }) => json.buffer.byteLength,
+  });
 
-  function remember(key, value) {
-    const body = JSON.stringify(value);
-    const entry = { value, digest: hash('sha256', body, 'base64url') };
-    memory.set(key, entry, { size: body.length });
-    return entry;
+  async function load(resource, link) {
+    const copy = await copyOf([resource, link]);
+    bodies.set(keyOf(resource, link), copy?.body);
+    return copy;
   }
 
-  /** The stored copy alone, or undefined. */
+  /** The stored copy alone, or null. */
   async function stored(resource, link) {
+    const body = bodies.get(keyOf(resource, link));
+    const version = body && (await versionOf([resource, link]));
+    return version && version.digest === body.digest
+      ? new Copy(body, version.fetchedAt, true)
+      : load(resource, link);
+  }
+
+  async function fetchBody(resource, link) {
     const key = keyOf(resource, link);
-    const last = memory.get(key);
-    const version = last && (await versionOf([resource, link]));
-    if (version && version.digest === last.digest) {
-      return { value: last.value, fetchedAt: version.fetchedAt, stale: true };
+    let body;
+    const changed = await resource.fetch(context, link, async () => {
+      body = bodies.get(key) ?? (await load(resource, link))?.body;
+      return body?.fingerprint;
+    });
+    if (changed) {
+      body = toBody(changed);
+      bodies.set(key, body);
     }
-    const copy = await readCopy(db, resource, link);
-    return (
-      copy && {
-        value: remember(key, copy.value).value,
-        fetchedAt: copy.fetchedAt,
-        stale: true,
-      }
-    );
+    return body;
   }
 
   /** Asks the provider in a call of its own, and fails if the provider does. */
   async function refresh(resource, link, touchAfterMs = 0) {
-    const key = keyOf(resource, link);
-    const last = memory.get(key);
     const fetchedAt = clock.now();
-    const value = await resource.fetch(context, link, last?.value);
-    const { digest } = value === last?.value ? last : remember(key, value);
+    const copy = new Copy(await fetchBody(resource, link), fetchedAt, false);
 
     const version = await versionOf([resource, link]);
-    if (version.digest !== digest) {
-      const newest = await saveCopy(context, resource, link, {
-        value,
-        digest,
-        fetchedAt,
-      });
-      return { ...newest, stale: false };
+    if (version.digest !== copy.body.digest) {
+      return saveCopy(context, resource, link, copy);
     }
     if (
       Math.abs(fetchedAt - version.fetchedAt) >= touchAfterMs &&
-      !outranks(version, { fetchedAt })
+      !outranks(version, copy)
     ) {
-      await touchCopy(db, resource, link, { digest, fetchedAt });
+      await touch([resource, link, copy]);
     }
-    return { value, fetchedAt, stale: false };
+    return copy;
   }
 
   async function refreshOrStored(resource, link) {

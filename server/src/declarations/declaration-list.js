@@ -22,6 +22,6 @@ export const declarationsCopy = {
         pdfUrl: `/declarations/${encodeURIComponent(declarationId)}/pdf`,
       }))
       .sort((a, b) => Date.parse(b.periodStart) - Date.parse(a.periodStart));
-    return { declarations, incomplete };
+    return { value: { declarations, incomplete } };
   },
 };

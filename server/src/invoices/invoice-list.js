@@ -1,10 +1,12 @@
-import { isUnpaid } from '@lampejo/domain/invoices';
+import { billingDay } from '@lampejo/domain/dates';
+import { isUnpaid, statusOn } from '@lampejo/domain/invoices';
 import { listInvoices } from '../provider/calls/invoices.js';
 import { extraFaults, readList } from '../provider/pages.js';
 import { checkedBoleto, checkedPix } from './checked-codes.js';
+import { traceList } from './fingerprint.js';
 import { announceInvoiceChanges } from './invoice-notices.js';
 
-function toInvoice(context, link, row) {
+function toInvoice(context, link, row, today) {
   const unreadable = extraFaults(listInvoices, row);
   const extra = name => (unreadable[name] ? null : (row[name] ?? null));
   const payable = isUnpaid(row);
@@ -21,7 +23,7 @@ function toInvoice(context, link, row) {
     amountCents: row.amountCents,
     amountDueCents: row.amountDueCents ?? null,
     dueDate: row.dueDate,
-    status: row.status,
+    status: statusOn(today, row),
     paidAt: extra('paidAt'),
     paidCents: row.paidCents ?? null,
     items:
@@ -38,32 +40,31 @@ function toInvoice(context, link, row) {
   };
 }
 
-const listBehind = new WeakMap();
-
 export const invoicesCopy = {
   name: 'invoices',
   find: ({ invoices }, invoiceId) =>
     invoices.find(invoice => invoice.invoiceId === invoiceId),
   onChange: announceInvoiceChanges,
 
-  async fetch(context, link, last) {
-    const { platform } = context.directory.get(link.providerId);
-    const list = await readList(
-      platform,
-      listInvoices,
-      link,
-      listBehind.get(last),
+  async fetch(context, link, knownFingerprint) {
+    const today = billingDay(context.clock.now());
+    const { isKnown, fingerprintOf } = traceList(
+      today,
+      await knownFingerprint(),
     );
-    if (list === listBehind.get(last)) {
-      return last;
+    const { platform } = context.directory.get(link.providerId);
+    const list = await readList(platform, listInvoices, link, isKnown);
+    if (!list) {
+      return null;
     }
     // A list that shifts between two pages repeats a row.
     const distinct = new Map(list.rows.map(row => [row.invoiceId, row]));
     const invoices = [...distinct.values()].map(row =>
-      toInvoice(context, link, row),
+      toInvoice(context, link, row, today),
     );
-    const value = { invoices, incomplete: list.incomplete };
-    listBehind.set(value, list);
-    return value;
+    return {
+      value: { invoices, incomplete: list.incomplete },
+      fingerprint: fingerprintOf(invoices),
+    };
   },
 };

@@ -1,25 +1,29 @@
 import { statusOn } from '@lampejo/domain/invoices';
+import { holdsOn } from './fingerprint.js';
 
-const serialized = new WeakMap();
+const restated = new WeakMap();
 
-/** The answer to GET /invoices as bytes. An unchanged list is serialized once a day. */
-export function listAnswer({ value, fetchedAt, stale }, today) {
-  let ready = serialized.get(value);
-  if (ready?.today !== today) {
-    const invoices = value.invoices.map(invoice => ({
-      ...invoice,
-      status: statusOn(today, invoice),
-    }));
-    ready = {
-      today,
-      start: Buffer.from(`{"invoices":${JSON.stringify(invoices)},`),
-    };
-    serialized.set(value, ready);
+/** A list in which a bill has fallen due since it was read is restated, once a day. */
+function jsonAsOf(today, copy) {
+  const { body } = copy;
+  if (holdsOn(today, body.fingerprint)) {
+    return body.json;
   }
-  const rest = JSON.stringify({
-    fetchedAt,
-    stale,
-    incomplete: value.incomplete,
-  });
-  return Buffer.concat([ready.start, Buffer.from(rest.slice(1))]);
+  if (restated.get(body)?.today !== today) {
+    const { value } = copy;
+    for (const invoice of value.invoices) {
+      invoice.status = statusOn(today, invoice);
+    }
+    restated.set(body, { today, json: Buffer.from(JSON.stringify(value)) });
+  }
+  return restated.get(body).json;
+}
+
+/** The answer to GET /invoices as bytes: the copy's own JSON, with two fields added. */
+export function listAnswer(copy, today) {
+  const { fetchedAt, stale } = copy;
+  return Buffer.concat([
+    jsonAsOf(today, copy).subarray(0, -1),
+    Buffer.from(`,${JSON.stringify({ fetchedAt, stale }).slice(1)}`),
+  ]);
 }

@@ -59,8 +59,6 @@ const PLAIN_ANSWERS = {
   ],
 };
 
-const bytesBehind = new WeakMap();
-
 const wrongKind = (expected, isPage) =>
   new UnusableAnswer(
     `the answer is ${isPage ? 'an HTML page, ' : ''}not ${expected}`,
@@ -69,15 +67,15 @@ const wrongKind = (expected, isPage) =>
 /**
  * The value in a response, by the call's `answer`: a JSON Schema, 'pdf', 'bytes' or
  * 'none'. `refusals` maps the provider's error code or status to one of ours.
- * The same bytes as gave the `last` value give that very value, unparsed.
+ * Bytes that `isKnown` recognizes are left unread, and give null.
  */
-export async function readAnswer(call, { statusCode, headers, body }, last) {
+export async function readAnswer(call, { statusCode, headers, body }, isKnown) {
   const bytes = await readBytes(body, call.maxBytes ?? USUAL_MAX_BYTES);
   if (statusCode >= 300) {
     throw failure(call, statusCode, bytes);
   }
-  if (bytesBehind.get(last)?.equals(bytes)) {
-    return last;
+  if (isKnown?.(bytes)) {
+    return null;
   }
   // PHP labels everything as HTML unless told otherwise, so the label alone proves nothing.
   const isPage =
@@ -100,6 +98,6 @@ export async function readAnswer(call, { statusCode, headers, body }, last) {
   if (fault) {
     throw new UnusableAnswer(fault);
   }
-  bytesBehind.set(value, bytes);
+
   return value;
 }

@@ -34,11 +34,14 @@ export function extraFaults(call, row) {
   );
 }
 
-/** Every page of one contract's list, within one deadline. */
-export async function readPages(
+/**
+ * The rows on every page of one contract's list, within one deadline, or null
+ * once `isKnown` recognizes a page's bytes.
+ */
+export async function readRows(
   platform,
   call,
-  { params, lastPages = [], patienceMs = PATIENCE_MS },
+  { params, isKnown, patienceMs = PATIENCE_MS },
 ) {
   const deadline = performance.now() + patienceMs;
   const pages = [];
@@ -48,10 +51,13 @@ export async function readPages(
     const page = await platform.call(call, {
       params,
       query: cursor && { cursor },
-      last: lastPages[pages.length],
+      isKnown,
       patienceMs: Math.max(1, Math.round(deadline - performance.now())),
     });
-    pages.push(page);
+    if (!page) {
+      return null;
+    }
+    pages.push(page[call.list]);
     rowCount += page[call.list].length;
     cursor = page.nextCursor;
     if (pages.length > MAX_PAGES || rowCount > MAX_ROWS) {
@@ -61,22 +67,15 @@ export async function readPages(
       );
     }
   } while (cursor);
-  return pages;
+  return [].concat(...pages);
 }
 
-export const rowsOn = (call, pages) =>
-  [].concat(...pages.map(page => page[call.list]));
-
-/** One contract's list: `{rows, incomplete}`. It is the `last` one itself if no byte has changed. */
-export async function readList(platform, call, params, last) {
-  const pages = await readPages(platform, call, {
-    params,
-    lastPages: last?.pages,
-  });
-  if (pages.every((page, index) => page === last?.pages[index])) {
-    return last;
+/** One contract's list, `{rows, incomplete}`, or null as for `readRows`. */
+export async function readList(platform, call, params, isKnown) {
+  const sent = await readRows(platform, call, { params, isKnown });
+  if (!sent) {
+    return null;
   }
-  const sent = rowsOn(call, pages);
   const rows = sent.filter(row => !rowFault(call, row));
   // Taken for an answer, it would replace the last good list with an empty one.
   if (rows.length === 0 && sent.length > 0) {
@@ -85,5 +84,5 @@ export async function readList(platform, call, params, last) {
       new Error(`no row is readable: ${rowFault(call, sent[0])}`),
     );
   }
-  return { pages, rows, incomplete: rows.length < sent.length };
+  return { rows, incomplete: rows.length < sent.length };
 }

@@ -67,7 +67,7 @@ export function connectPlatform(
     return readAnswer(
       call,
       await pool.request({ ...request, signal }),
-      input.last,
+      input.isKnown,
     );
   }
 
@@ -99,7 +99,7 @@ export function connectPlatform(
 
   return {
     /**
-     * Makes a call from ./calls with `{params, query, json, form, patienceMs, last}`.
+     * Makes a call from ./calls with `{params, query, json, form, patienceMs, isKnown}`.
      * It throws one of the call's own `refusals`, or else `provider_unavailable`.
      * A call's `silence` is the refusal for a timeout that is not the platform's fault.
      */

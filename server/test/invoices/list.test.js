@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { linksOfContract } from '../../src/contracts/links.js';
+import { createStoredCopies } from '../../src/copies/stored-copies.js';
 import { invoicesCopy } from '../../src/invoices/invoice-list.js';
 import { assertRefused, DAY, HOUR, LOGINS, startFor } from '../harness.js';
 
@@ -38,6 +39,48 @@ test('every page is followed', async t => {
   assert.equal((await list()).invoices.length, 151);
 });
 
+test('a list that one process has checked is not checked again by another until a bill falls due', async t => {
+  const { clock, context, provider, list, listedNext, alterNext, logs } =
+    await signedIn(t);
+  const checks = () =>
+    logs.filter(line => line.msg === 'payment code withheld').length;
+  // With no fees, the provider's bytes stay the same past the due date.
+  alterNext({ pixCode: 'not a code', amountDueCents: null });
+  const { invoices } = await list();
+
+  context.copies = createStoredCopies(context);
+  const again = await list();
+  assert.deepEqual([again.invoices, again.stale], [invoices, false]);
+  assert.deepEqual([provider.countCalls('/invoices'), checks()], [2, 1]);
+
+  clock.advance(3 * DAY);
+  assert.deepEqual([(await listedNext()).status, checks()], ['open', 1]);
+  clock.advance(DAY);
+  assert.deepEqual([(await listedNext()).status, checks()], ['overdue', 2]);
+  context.copies = createStoredCopies(context);
+  await list();
+  assert.equal(checks(), 2);
+});
+
+test('a change on any page of a known list shows, and so does a change back', async t => {
+  const { provider, marina, rows, list } = await signedIn(t);
+  await provider.issueInvoices({ ...marina.ids, count: 130, quietly: true });
+  const { invoices } = await list();
+  assert.deepEqual((await list()).invoices, invoices);
+
+  for (const row of [rows.at(0), rows.at(75), rows.at(-1)]) {
+    row.amountCents += 1;
+    const changed = (await list()).invoices;
+    assert.equal(changed.length, invoices.length);
+    assert.equal(
+      changed.find(({ invoiceId }) => invoiceId === row.invoiceId).amountCents,
+      row.amountCents,
+    );
+    row.amountCents -= 1;
+    assert.deepEqual((await list()).invoices, invoices);
+  }
+});
+
 test('concurrent asks for one contract share one call', async t => {
   const { provider, marina, list } = await signedIn(t);
   provider.setFailure({ ...marina.ids, mode: 'slow', delayMs: 300 });
@@ -70,8 +113,8 @@ test('a slow old answer never turns a paid bill back into an open one', async t 
     marina.ids.providerId,
     marina.ids.contractId,
   );
-  async function overtakenFetch() {
-    const stillOpen = await invoicesCopy.fetch(context, link);
+  async function overtakenFetch(...args) {
+    const stillOpen = await invoicesCopy.fetch(...args);
     clock.advance(1000);
     await provider.payInvoice(marina.ids);
     await context.jobs.idle();

@@ -157,7 +157,8 @@ CREATE TABLE public.stored_copies (
     resource text NOT NULL,
     body json NOT NULL,
     digest text NOT NULL,
-    fetched_at timestamp with time zone NOT NULL
+    fetched_at timestamp with time zone NOT NULL,
+    fingerprint json
 );
 CREATE TABLE public.ticket_messages (
     ticket_id text NOT NULL,

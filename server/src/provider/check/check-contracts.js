@@ -6,7 +6,7 @@ import { getContract } from '../calls/contracts.js';
 import { getDeclarationPdf, listDeclarations } from '../calls/declarations.js';
 import { getSlip, listInvoices } from '../calls/invoices.js';
 import { getWifi, listDevices } from '../calls/router.js';
-import { extraFaults, readPages, rowFault, rowsOn } from '../pages.js';
+import { extraFaults, readRows, rowFault } from '../pages.js';
 import { judged, skipped } from './findings.js';
 
 // `inspect` finds the faults that a schema cannot. `next` is tried on the first row that it `suits`.
@@ -40,7 +40,7 @@ async function tryCall(platform, { call, inspect = () => [] }, input) {
   if (!call.list) {
     return { faults: inspect(await platform.call(call, input), input.params) };
   }
-  const sent = rowsOn(call, await readPages(platform, call, input));
+  const sent = await readRows(platform, call, input);
   const faults = sent.flatMap((row, index) => {
     const unreadable = rowFault(call, row);
     const found = unreadable
