@@ -119,6 +119,8 @@ test('a bill of R$ 0,00 is no debt, and no code is made for it', async ({
   await expect(phone.text(/^Internet suspensa$/)).toBeVisible();
 
   await phone.openTab('Faturas');
+  await expect(phone.button('Vencida')).toHaveCount(2);
+  await phone.openTab('Em aberto');
   await phone.tap('Vence em 3 dias');
   await expect(phone.text('Esta fatura está zerada.')).toBeVisible();
   await expect(phone.button(/código|QR/)).toHaveCount(0);

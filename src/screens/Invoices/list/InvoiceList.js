@@ -25,7 +25,7 @@ export function InvoiceList() {
   const today = useSelector(selectToday);
   const [chosenTab, chooseTab] = useState();
   const [unfolded, setUnfolded] = useState(false);
-  const tab = chosenTab ?? (bills?.arrears.length ? 'overdue' : 'open');
+  const tab = chosenTab ?? (bills?.overdue.length ? 'overdue' : 'open');
   const lines = useMemo(
     () => (bills ? linesOfTab[tab](bills, { today, unfolded }) : []),
     [bills, tab, today, unfolded],
