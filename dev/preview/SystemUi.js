@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { at, useNow } from '../../src/hooks/useNow';
+import { useIsBefore } from '../../src/hooks/useNow';
 import { setConditions, useCondition } from './conditions';
 import { press, ringDueReminders, swipeAway } from './services/notifications';
 
@@ -31,7 +31,7 @@ export function SystemUi({ onBackgroundRefresh }) {
   const tray = useCondition('tray');
   const foreground = useCondition('foreground');
   const bannerUntil = tray[0]?.shownAt + BANNER_MS;
-  const banners = useNow(at(bannerUntil)) < bannerUntil ? tray.slice(0, 1) : [];
+  const banners = useIsBefore(bannerUntil) ? tray.slice(0, 1) : [];
 
   useEffect(() => {
     const alarm = setInterval(ringDueReminders, 1000);

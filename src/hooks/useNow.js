@@ -21,5 +21,6 @@ export function useNow(wakeAt) {
   return now;
 }
 
-/** For `useNow`: wakes once, when this time comes. */
-export const at = time => now => (now < time ? time : Infinity);
+/** Whether this time is still to come, with another render when it does. */
+export const useIsBefore = time =>
+  useNow(now => (now < time ? time : Infinity)) < time;

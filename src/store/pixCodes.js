@@ -44,14 +44,17 @@ function savedPix(state, contract, { invoiceId }) {
  * `{offer, invoice}` with the bill as it stands by then.
  */
 export const obtainPix = (contract, invoice) => async (dispatch, getState) => {
-  const saved = () => savedPix(getState(), contract, invoice);
-  const { error } = saved()
-    ? {}
-    : await dispatch(requestPix(contract, invoice));
-  if (error?.code === 'not_payable') {
+  const saved = savedPix(getState(), contract, invoice);
+  if (saved) {
+    return saved;
+  }
+  const { error = { code: 'pix_unavailable' } } = await dispatch(
+    requestPix(contract, invoice),
+  );
+  if (error.code === 'not_payable') {
     dispatch(refresh('getInvoices', contract));
   }
-  return saved() ?? { error: error ?? { code: 'pix_unavailable' } };
+  return savedPix(getState(), contract, invoice) ?? { error };
 };
 
 function isWorthAsking(state, contract, invoice) {

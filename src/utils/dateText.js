@@ -17,15 +17,17 @@ export const shortDay = day => fullDay(day).slice(0, 5);
 export const monthName = month =>
   t(`common.months.${Number(month.slice(5, 7)) - 1}`);
 
-/** "janeiro", or "janeiro de 2026" when it is far enough to be taken for another. */
+/** "janeiro de 2026" */
+export const monthAndYear = month =>
+  t('invoices.monthOfYear', {
+    month: monthName(month),
+    year: month.slice(0, 4),
+  });
+
+/** The month, with its year when it is far enough to be taken for another. */
 export function monthText(month) {
   const isNear = Math.abs(Date.parse(month) - Date.now()) < HALF_YEAR_MS;
-  return isNear
-    ? monthName(month)
-    : t('invoices.monthOfYear', {
-        month: monthName(month),
-        year: month.slice(0, 4),
-      });
+  return isNear ? monthName(month) : monthAndYear(month);
 }
 
 // Instants are shown on the phone's own clock.

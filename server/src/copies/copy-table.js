@@ -77,6 +77,9 @@ export const saveCopy = (context, resource, link, copy) =>
         copy.fetchedAt,
       ],
     );
-    await resource.onChange?.(context, tx, link, before?.value, copy.value);
+    // A first copy is not news.
+    if (before) {
+      await resource.onChange?.(context, tx, link, before.value, copy.value);
+    }
     return copy;
   });

@@ -2,11 +2,8 @@ import { billingDay } from '@lampejo/domain/dates';
 import { isUnpaid, sortInvoices } from '@lampejo/domain/invoices';
 import { publish } from '../push/publish.js';
 
-/** One message for the new bills and one for the paid ones, however many. A first list is not news. */
+/** One message for the new bills and one for the paid ones, however many. */
 export async function announceInvoiceChanges(context, tx, link, before, after) {
-  if (!before) {
-    return;
-  }
   const known = new Map(
     before.invoices.map(invoice => [invoice.invoiceId, invoice]),
   );

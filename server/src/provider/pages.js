@@ -44,9 +44,9 @@ export async function readRows(
   { params, isKnown, patienceMs = PATIENCE_MS },
 ) {
   const deadline = performance.now() + patienceMs;
-  const pages = [];
+  let sent = [];
   let cursor;
-  let rowCount = 0;
+  let pages = 0;
   do {
     const page = await platform.call(call, {
       params,
@@ -57,17 +57,16 @@ export async function readRows(
     if (!page) {
       return null;
     }
-    pages.push(page[call.list]);
-    rowCount += page[call.list].length;
+    sent = sent.concat(page[call.list]);
     cursor = page.nextCursor;
-    if (pages.length > MAX_PAGES || rowCount > MAX_ROWS) {
+    if (++pages > MAX_PAGES || sent.length > MAX_ROWS) {
       throw platform.failure(
         call,
         new Error(`the list is over ${MAX_PAGES} pages or ${MAX_ROWS} rows`),
       );
     }
   } while (cursor);
-  return [].concat(...pages);
+  return sent;
 }
 
 /** One contract's list, `{rows, incomplete}`, or null as for `readRows`. */

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { palette, radius, space, tones } from '../../constants';
 import { useServices } from '../../services';
-import { at, useNow } from '../../hooks/useNow';
+import { useIsBefore } from '../../hooks/useNow';
 import { useAnnouncement } from '../actions/useAnnouncement';
 import { IconTile } from '../basics/IconTile';
 import { Text } from '../basics/Text';
@@ -45,7 +45,7 @@ export function Dialog({
   useAnnouncement(`${title}. ${message}`);
 
   const [armedAt] = useState(Date.now() + DOUBLE_TAP_MS);
-  const armed = useNow(at(armedAt)) >= armedAt;
+  const armed = !useIsBefore(armedAt);
 
   const destructive = tone === 'bad' && Boolean(cancelLabel);
   const confirm = (

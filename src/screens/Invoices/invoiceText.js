@@ -2,7 +2,7 @@ import { billingDay, daysBetween } from '@lampejo/domain/dates';
 import { isUnpaid } from '@lampejo/domain/invoices';
 import { formatMoney } from '@lampejo/domain/money';
 import { t } from 'i18next';
-import { monthName, monthText, shortDay } from '../../utils/dateText';
+import { monthAndYear, monthText, shortDay } from '../../utils/dateText';
 import { capitalized } from '../../utils/names';
 
 const LOOKS = {
@@ -25,11 +25,7 @@ export const invoiceTitle = invoice =>
   t('invoices.invoiceOf', { month: monthText(invoice.referenceMonth) });
 
 /** "Janeiro de 2027" */
-export const monthOfYear = month =>
-  t('invoices.monthOfYear', {
-    month: capitalized(monthName(month)),
-    year: month.slice(0, 4),
-  });
+export const monthOfYear = month => capitalized(monthAndYear(month));
 
 /** "amanhã", "em 3 dias", "há 28 dias" */
 export function dueInWords(today, { dueDate }) {

@@ -7,7 +7,7 @@ import {
 import { useContract, useLink } from '../../../store/ActiveContract';
 import { selectOffline } from '../../../store/device';
 import { useInView } from '../../../hooks/useInView';
-import { at, useNow } from '../../../hooks/useNow';
+import { useIsBefore } from '../../../hooks/useNow';
 
 const REFRESH_MS = 15_000;
 // One refresh period, and one call that takes as long as it may.
@@ -61,7 +61,7 @@ export function useLine() {
   });
   const { data, error, fulfilledTimeStamp = 0 } = useConnectionState(contract);
   const liveUntil = fulfilledTimeStamp + LIVE_FOR_MS;
-  const reading = useNow(at(liveUntil)) < liveUntil ? data : undefined;
+  const reading = useIsBefore(liveUntil) ? data : undefined;
 
   const state = stateOf({ offline, expired, error, reading });
   const live = state === 'online' || state === 'down' ? reading : undefined;

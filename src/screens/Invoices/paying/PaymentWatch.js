@@ -14,7 +14,7 @@ import {
   watchedUntil,
 } from '../../../store/lastCopy';
 import { useChecking } from '../../../hooks/useChecking';
-import { at, useNow } from '../../../hooks/useNow';
+import { useIsBefore } from '../../../hooks/useNow';
 import { invoiceTitle } from '../invoiceText';
 import { useSavedBills } from '../useBills';
 
@@ -27,10 +27,10 @@ export function PaymentWatch() {
   const contract = useContract();
   const foreground = useSelector(selectForeground);
   const copy = useSelector(state => lastCopyRecord.select(state, contract));
-  const until = watchedUntil(copy);
   const bills = useSavedBills();
-  const invoice =
-    useNow(at(until)) < until ? findBill(bills, copy.invoiceId) : undefined;
+  const invoice = useIsBefore(watchedUntil(copy))
+    ? findBill(bills, copy.invoiceId)
+    : undefined;
   const settled = Boolean(invoice) && !isUnpaid(invoice);
 
   useChecking('getInvoices', invoice && !settled && copy.at);
